@@ -1,0 +1,26 @@
+import { randomFillSync } from 'node:crypto';
+import { DatabaseSync } from '@photostructure/sqlite';
+import { openCollection, type Collection } from '@flashcard/core/collection/collection';
+import type { SqlDatabase, SqlValue } from '@flashcard/core/collection/storage/database';
+import { createIdSource } from '@flashcard/core/collection/storage/idSource';
+import { systemTimeZone } from '@flashcard/core/schedule/studyDay';
+
+/** Native SQLite in Node, standing in for expo-sqlite in tests, benchmarks and developer commands. */
+export function openNodeDatabase(path = ':memory:'): SqlDatabase {
+  const database = new DatabaseSync(path);
+  return {
+    execute: async (sql) => database.exec(sql),
+    query: async <Result>(sql: string, parameters: SqlValue[] = []) =>
+      database.prepare(sql).all(...parameters) as Result[],
+    close: async () => database.close(),
+  };
+}
+
+/** A collection on the system clock and random ids, as the app opens it. */
+export function openNodeCollection(path?: string): Promise<Collection> {
+  return openCollection({
+    database: openNodeDatabase(path),
+    getMoment: () => ({ time: Date.now(), zone: systemTimeZone }),
+    createId: createIdSource(randomFillSync),
+  });
+}
