@@ -1,0 +1,61 @@
+import { randomBytes } from 'node:crypto';
+import { existsSync } from 'node:fs';
+import { userInfo } from 'node:os';
+import { connectDatabase } from '@flashcard/server/database/database';
+import { migrateDatabase } from '@flashcard/server/database/migrate';
+import { sql, type RawBuilder } from 'kysely';
+
+/** The defaults of Debian and of Homebrew. */
+const SOCKET_DIRECTORIES = ['/var/run/postgresql', '/tmp'];
+
+/** `DATABASE_URL`, or the local server as the operating system's user, which needs no password on a Unix socket. */
+function getAdminUrl() {
+  const { DATABASE_URL, PGHOST, PGPORT = '5432', PGUSER = userInfo().username } = process.env;
+  if (DATABASE_URL) return DATABASE_URL;
+  const socketDirectory = SOCKET_DIRECTORIES.find((directory) =>
+    existsSync(`${directory}/.s.PGSQL.${PGPORT}`),
+  );
+  const host = PGHOST ?? socketDirectory ?? 'localhost';
+  return `postgres://${encodeURIComponent(PGUSER)}@${encodeURIComponent(host)}:${PGPORT}/postgres`;
+}
+
+/** Runs `query` on its own connection, outside any throwaway database. */
+export async function runAdminQuery<Row>(query: RawBuilder<Row>) {
+  const database = connectDatabase(getAdminUrl());
+  try {
+    return (await query.execute(database)).rows;
+  } finally {
+    await database.destroy();
+  }
+}
+
+/** Creates a throwaway database with no tables. */
+export async function createEmptyDatabase() {
+  const name = `flashcard_test_${randomBytes(8).toString('hex')}`;
+  await runAdminQuery(sql`CREATE DATABASE ${sql.id(name)} TEMPLATE template0 ENCODING 'UTF8'`);
+  const url = new URL(getAdminUrl());
+  url.pathname = name;
+  return {
+    name,
+    url: url.href,
+    async drop() {
+      await runAdminQuery(sql`DROP DATABASE ${sql.id(name)} WITH (FORCE)`);
+    },
+  };
+}
+
+/** Creates a throwaway database with all migrations applied, and a connection pool for it. */
+export async function createTestDatabase() {
+  const { name, url, drop } = await createEmptyDatabase();
+  const database = connectDatabase(url);
+  await migrateDatabase(database);
+  return {
+    name,
+    url,
+    database,
+    async drop() {
+      await database.destroy();
+      await drop();
+    },
+  };
+}

@@ -1,0 +1,41 @@
+import { sessionSchema, guestSessionSchema } from '@flashcard/core/model/account';
+import { createServer, type ServerServices } from '@flashcard/server/createServer';
+import { createPostgresStores } from '@flashcard/server/stores';
+import type { FastifyInstance } from 'fastify';
+import { createMemoryStores } from '../../dev/serverStandIns/memoryStores';
+import { createTestDatabase } from './postgres';
+
+/** For `describe.each`, so that both implementations pass the same contract tests. */
+export const storeKinds = ['postgres', 'memory'] as const;
+
+export async function openTestStores(kind: (typeof storeKinds)[number]) {
+  if (kind === 'memory') return { stores: createMemoryStores(), close: async () => undefined };
+  const { database, drop } = await createTestDatabase();
+  return { stores: createPostgresStores(database), close: drop };
+}
+
+/** Defaults to in-memory stores and a verifier that accepts any ID token as the subject of a user. */
+export function createTestServer(overrides: Partial<ServerServices> = {}) {
+  return createServer({
+    stores: createMemoryStores(),
+    verifyIdToken: async (subject) => ({ subject, email: `${subject}@example.com` }),
+    getTime: Date.now,
+    ...overrides,
+  });
+}
+
+export function createBearerHeaders(token: string) {
+  return { authorization: `Bearer ${token}` };
+}
+
+export async function signInGuest(server: FastifyInstance) {
+  const { token } = guestSessionSchema.parse((await server.inject().post('/auth/guest')).json());
+  return { token, headers: createBearerHeaders(token) };
+}
+
+export async function signInUser(server: FastifyInstance, subject: string) {
+  const session = sessionSchema.parse(
+    (await server.inject().post('/auth/google').body({ idToken: subject })).json(),
+  );
+  return { ...session, headers: createBearerHeaders(session.token) };
+}
