@@ -71,3 +71,7 @@ export function toTombstone(row: Row): Row {
     stamps: Object.fromEntries(stamps),
   };
 }
+
+export function toPushedRow(row: Row): Row {
+  return isDeleted(row) ? toTombstone(row) : row;
+}

@@ -121,17 +121,17 @@ export function getColumnValue(row: Row, { field, key }: Column): unknown {
 export function buildFields<Kind extends RowKind>(
   kind: Kind,
   stamps: Stamps,
-  readColumn: (column: Column) => unknown,
+  readColumn: (column: Column, index: number) => unknown,
 ): Row<Kind>['fields'] {
   const fields: Record<string, unknown> = {};
-  for (const column of tables[kind].columns) {
-    if (stamps[column.field] === undefined) continue;
+  tables[kind].columns.forEach((column, index) => {
+    if (stamps[column.field] === undefined) return;
     if (column.key === null) {
-      fields[column.field] = readColumn(column);
+      fields[column.field] = readColumn(column, index);
     } else {
       const composite = (fields[column.field] ??= {}) as Record<string, unknown>;
-      composite[column.key] = readColumn(column);
+      composite[column.key] = readColumn(column, index);
     }
-  }
+  });
   return fields as Row<Kind>['fields'];
 }

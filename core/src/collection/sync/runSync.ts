@@ -1,0 +1,117 @@
+import {
+  UnknownMarkError,
+  type PullResponse,
+  type SyncBackend,
+  type SyncResponse,
+} from '../../sync/protocol';
+import { rowKinds } from '../../sync/row';
+import { decodeWireRow, groupWireRows } from '../../sync/wireRow';
+import type { Collection } from '../collection';
+import type { Transaction } from '../storage/transaction';
+import { promoteGuestSettings } from './guestSettings';
+import { mergeIncomingRows } from './mergeIncomingRows';
+import { acknowledgeBatch, countPendingRows, readPendingBatch, type PendingRow } from './pendingRows';
+import { recoverParents } from './recoverParents';
+import { clearRejections, recordRejections } from './rejectedRows';
+import { getSyncPosition, resetSyncState, setSyncPosition, updateLastSyncedAt } from './syncState';
+
+/** Network latency makes a finer offset meaningless, and each new value costs a commit. */
+const CLOCK_OFFSET_PRECISION_MS = 1000;
+
+/** Rows pushed and pulled in one run. `totalCount` is an estimate that can grow. */
+export interface SyncProgress {
+  completedCount: number;
+  totalCount: number;
+}
+
+export interface SyncContext {
+  collection: Collection;
+  backend: SyncBackend;
+  signal?: AbortSignal;
+  onProgress?: (progress: SyncProgress) => void;
+}
+
+/** Commits the effect of `applyRows` together with the position that it corresponds to. */
+async function commitResponse(
+  collection: Collection,
+  response: SyncResponse,
+  applyRows: (transaction: Transaction) => Promise<void>,
+): Promise<void> {
+  const offsetMs = await collection.write(async (transaction) => {
+    await applyRows(transaction);
+    await setSyncPosition(transaction, response.next);
+    if (response.remaining === 0) {
+      await recoverParents(transaction);
+      await promoteGuestSettings(transaction);
+      await updateLastSyncedAt(transaction);
+    }
+    return response.serverTime - transaction.moment.time;
+  });
+  await collection.setClockOffset(
+    Math.round(offsetMs / CLOCK_OFFSET_PRECISION_MS) * CLOCK_OFFSET_PRECISION_MS,
+  );
+}
+
+async function pushBatch(
+  { collection, backend, signal }: SyncContext,
+  batch: PendingRow[],
+): Promise<SyncResponse> {
+  const position = await collection.read(getSyncPosition);
+  const response = await backend.push({ ...position, rows: groupWireRows(batch) }, signal);
+  await commitResponse(collection, response, async (transaction) => {
+    await acknowledgeBatch(transaction, batch);
+    await recordRejections(transaction, response.rejected);
+  });
+  return response;
+}
+
+async function pullPage({ collection, backend, signal }: SyncContext): Promise<PullResponse> {
+  const response = await backend.pull(await collection.read(getSyncPosition), signal);
+  await commitResponse(collection, response, async (transaction) => {
+    for (const kind of rowKinds) {
+      const rows = response.rows[kind]?.map((wireRow) => decodeWireRow(kind, wireRow));
+      if (!rows) continue;
+      await mergeIncomingRows(transaction, kind, rows, 'server');
+      await clearRejections(transaction, kind, rows);
+    }
+  });
+  return response;
+}
+
+// A push reports whether anything is left to pull, so a device that was up to date needs one request.
+async function exchangeRows(context: SyncContext): Promise<void> {
+  const { collection, signal, onProgress } = context;
+  let remaining: number | null = null;
+  let completedCount = 0;
+  while (!signal?.aborted) {
+    const batch: PendingRow[] = remaining ? [] : await collection.read(readPendingBatch);
+    if (batch.length > 0) {
+      ({ remaining } = await pushBatch(context, batch));
+      completedCount += batch.length;
+    } else if (remaining !== 0) {
+      const page = await pullPage(context);
+      remaining = page.remaining;
+      completedCount += Object.values(page.rows).flat().length;
+    } else {
+      return;
+    }
+    onProgress?.({
+      completedCount,
+      totalCount: completedCount + remaining + (await collection.read(countPendingRows)),
+    });
+  }
+}
+
+/**
+ * Pushes and pulls until neither side has anything left. The collection is free during every request.
+ * Runs on one collection must not overlap, which `startSyncScheduler` ensures.
+ */
+export async function runSync(context: SyncContext): Promise<void> {
+  try {
+    await exchangeRows(context);
+  } catch (error) {
+    if (!(error instanceof UnknownMarkError)) throw error;
+    await context.collection.write(resetSyncState);
+    await exchangeRows(context);
+  }
+}
