@@ -34,6 +34,10 @@ export function createMemoryAccountStore(deleteSyncRows: (userId: string) => voi
     },
     async rotateTokens(usedToken, newTokens) {
       if (!tokens.has(usedToken.hash)) return false;
+      deleteTokens(
+        ({ sessionId, kind, expiresAt }) =>
+          sessionId === usedToken.sessionId && kind === 'refresh' && expiresAt < usedToken.expiresAt,
+      );
       saveTokens([usedToken, ...newTokens]);
       return true;
     },

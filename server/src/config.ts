@@ -1,4 +1,5 @@
-import { statSync } from 'node:fs';
+import { existsSync, statSync } from 'node:fs';
+import { resolve } from 'node:path';
 import { z } from 'zod';
 
 function createListSchema(itemSchema: z.ZodType<string, string>) {
@@ -11,10 +12,8 @@ function createListSchema(itemSchema: z.ZodType<string, string>) {
 
 const directorySchema = z
   .string()
-  .refine(
-    (path) => statSync(path, { throwIfNoEntry: false })?.isDirectory(),
-    'Expected an existing directory',
-  );
+  .transform((path) => resolve(path))
+  .refine((path) => existsSync(path) && statSync(path).isDirectory(), 'Expected an existing directory');
 
 const originSchema = z
   .string()
@@ -27,23 +26,28 @@ const proxyAddressSchema = z.union([z.ipv4(), z.ipv6(), z.cidrv4(), z.cidrv6()],
   error: 'Expected an IP address or a CIDR range',
 });
 
-export const portSchema = z.coerce.number('Expected a port number').int().min(0).max(65_535);
+const requestsPerMinuteSchema = z.coerce.number('Expected a number of requests per minute').int().positive();
 
+export const portSchema = z.coerce.number('Expected a port number from 0 to 65535').int().min(0).max(65_535);
+
+export const databaseUrlSchema = z
+  .string('Expected a URL such as postgres://user:password@localhost/flashcards')
+  .regex(/^postgres(ql)?:\/\//);
+
+/** The MODEL_* variables are declared in lookup/model/modelConfig.ts. */
 export const configSchema = z.object({
-  DATABASE_URL: z
-    .string('Required, for example postgres://user:password@localhost/flashcards')
-    .regex(/^postgres(ql)?:\/\//, 'Expected a URL such as postgres://user:password@localhost/flashcards'),
   HOST: z
     .union([z.ipv6(), z.hostname()], { error: 'Expected an IP address or a host name' })
-    .default('localhost'),
+    .default('127.0.0.1'),
   PORT: portSchema.default(3000),
-  LOG_LEVEL: z.enum(['silent', 'error', 'warn', 'info']).default('info'),
-  GOOGLE_CLIENT_IDS: createListSchema(z.string().endsWith('.apps.googleusercontent.com')),
+  LOG_LEVEL: z.enum(['warn', 'info']).default('info'),
+  GOOGLE_CLIENT_IDS: createListSchema(z.string().min(1)),
   CORS_ORIGINS: createListSchema(originSchema),
   TRUST_PROXY: createListSchema(proxyAddressSchema),
-  MODEL_URL: z.url({ protocol: /^https?$/, error: 'Expected an http or https URL' }).optional(),
-  MODEL_NAME: z.string().optional(),
-  MODEL_API_KEY: z.string().optional(),
+  RATE_LIMIT: requestsPerMinuteSchema.default(6000),
+  ANONYMOUS_RATE_LIMIT: requestsPerMinuteSchema.default(600),
+  WEB_APP_DIR: directorySchema.optional(),
+  WEB_CONNECT_ORIGINS: createListSchema(originSchema),
   DICTIONARY_DIR: directorySchema.optional(),
   WORDLIST_DIR: directorySchema.optional(),
 });

@@ -1,28 +1,61 @@
-import fastify from 'fastify';
+import compression from '@fastify/compress';
+import { MINUTE_MS } from '@flashcard/core/schedule/studyDay';
+import fastify, { type FastifyBaseLogger, type FastifyInstance } from 'fastify';
 import { registerAuthentication } from './accounts/authentication';
 import type { IdTokenVerifier } from './accounts/googleIdToken';
 import { accountRoutes } from './accounts/routes';
 import { createSessionService } from './accounts/sessions';
-import { handleError } from './http/errors';
+import type { Config } from './config';
+import { handleError, handleNotFound } from './http/errors';
+import { registerHealthRoute } from './http/health';
+import { allowEmptyJsonBody } from './http/jsonBody';
+import { registerSecurityHeaders } from './http/securityHeaders';
+import { registerWebApp } from './http/webApp';
+import { registerRateLimit } from './rateLimit/rateLimit';
 import type { Stores } from './stores';
 
+/** A route that takes a larger body sets its own `bodyLimit`. */
+const DEFAULT_BODY_LIMIT_BYTES = 16 * 1024;
+const REQUEST_TIMEOUT_MS = 2 * MINUTE_MS;
+
 export interface ServerServices {
+  config: Config;
   stores: Stores;
   verifyIdToken: IdTokenVerifier;
   /** Milliseconds since the Unix epoch. */
   getTime: () => number;
+  logger?: FastifyBaseLogger;
 }
 
-export async function createServer({ stores, verifyIdToken, getTime }: ServerServices) {
-  const server = fastify({ bodyLimit: 16 * 1024 });
+async function apiRoutes(api: FastifyInstance, services: ServerServices) {
+  const { config, stores, verifyIdToken, getTime } = services;
   const sessions = createSessionService(stores.accounts, getTime);
-  server.setErrorHandler(handleError);
-  registerAuthentication(server, sessions);
 
-  server.get('/health', async () => {
-    await stores.checkHealth();
-    return { status: 'ok' };
+  allowEmptyJsonBody(api);
+  registerAuthentication(api, sessions);
+  await registerRateLimit(api, { config, store: stores.rateLimits, getTime });
+  api.addHook('onRequest', async (_request, reply) => {
+    reply.header('cache-control', 'no-store');
   });
-  await server.register(accountRoutes, { accounts: stores.accounts, sessions, verifyIdToken });
+
+  await api.register(accountRoutes, { accounts: stores.accounts, sessions, verifyIdToken });
+}
+
+export async function createServer(services: ServerServices) {
+  const { config, stores, logger } = services;
+  const server = fastify({
+    loggerInstance: logger,
+    bodyLimit: DEFAULT_BODY_LIMIT_BYTES,
+    requestTimeout: REQUEST_TIMEOUT_MS,
+    trustProxy: config.TRUST_PROXY,
+  });
+  server.setErrorHandler(handleError);
+  await registerSecurityHeaders(server, config);
+  await server.register(compression, { encodings: ['br', 'gzip'], globalDecompression: false });
+
+  registerHealthRoute(server, stores);
+  await server.register(apiRoutes, services);
+  if (config.WEB_APP_DIR) await registerWebApp(server, config.WEB_APP_DIR);
+  else server.setNotFoundHandler(handleNotFound);
   return server;
 }

@@ -1,16 +1,24 @@
+import { existsSync } from 'node:fs';
+import { fileURLToPath } from 'node:url';
 import { createGoogleVerifier } from './accounts/googleIdToken';
-import { configSchema, parseEnvironment } from './config';
-import { createServer } from './createServer';
-import { connectDatabase } from './database/database';
-import { migrateDatabase } from './database/migrate';
-import { createPostgresStores } from './stores';
+import { configSchema, databaseUrlSchema, parseEnvironment } from './config';
+import { exitWithError, runServer } from './runServer';
+import { openPostgresStores } from './stores';
 
-const config = parseEnvironment(configSchema, process.env);
-const database = connectDatabase(config.DATABASE_URL);
-await migrateDatabase(database);
-const server = await createServer({
-  stores: createPostgresStores(database),
-  verifyIdToken: createGoogleVerifier(config.GOOGLE_CLIENT_IDS),
-  getTime: Date.now,
-});
-await server.listen({ host: config.HOST, port: config.PORT });
+const webExportDirectory = fileURLToPath(new URL('../../app/dist', import.meta.url));
+
+async function main() {
+  const config = parseEnvironment(configSchema.extend({ DATABASE_URL: databaseUrlSchema }), process.env);
+  if (existsSync(webExportDirectory)) config.WEB_APP_DIR ??= webExportDirectory;
+
+  const server = await runServer({
+    config,
+    stores: await openPostgresStores(config.DATABASE_URL),
+    verifyIdToken: createGoogleVerifier(config.GOOGLE_CLIENT_IDS),
+  });
+  if (!config.WEB_APP_DIR) server.log.warn('app/dist does not exist, so only the API is served');
+  if (config.GOOGLE_CLIENT_IDS.length === 0)
+    server.log.warn('GOOGLE_CLIENT_IDS is unset, so sign-in is refused');
+}
+
+main().catch(exitWithError);

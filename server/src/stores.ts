@@ -1,20 +1,36 @@
 import { sql } from 'kysely';
 import type { AccountStore } from './accounts/accountStore';
 import { createPostgresAccountStore } from './accounts/postgresAccountStore';
-import type { Database } from './database/database';
+import { connectDatabase, type Database } from './database/database';
+import { migrateDatabase } from './database/migrate';
+import { createPostgresRateLimitStore } from './rateLimit/postgresRateLimitStore';
+import type { RateLimitStore } from './rateLimit/rateLimitStore';
 
 /** All the state of the server. */
 export interface Stores {
   accounts: AccountStore;
+  rateLimits: RateLimitStore;
   /** Rejects if the storage is unreachable. */
   checkHealth(): Promise<void>;
+  close(): Promise<void>;
 }
 
 export function createPostgresStores(database: Database): Stores {
   return {
     accounts: createPostgresAccountStore(database),
+    rateLimits: createPostgresRateLimitStore(database),
     async checkHealth() {
       await sql`SELECT 1`.execute(database);
     },
+    close: () => database.destroy(),
   };
+}
+
+export async function openPostgresStores(databaseUrl: string) {
+  const database = connectDatabase(databaseUrl);
+  await migrateDatabase(database).catch((error: NodeJS.ErrnoException) => {
+    // Node reports a host with several unreachable addresses as an AggregateError, whose message is empty.
+    throw new Error(`DATABASE_URL: cannot open the database (${error.message || error.code})`);
+  });
+  return createPostgresStores(database);
 }

@@ -1,4 +1,5 @@
 import { sessionSchema, guestSessionSchema } from '@flashcard/core/model/account';
+import { configSchema } from '@flashcard/server/config';
 import { createServer, type ServerServices } from '@flashcard/server/createServer';
 import { createPostgresStores } from '@flashcard/server/stores';
 import type { FastifyInstance } from 'fastify';
@@ -17,6 +18,7 @@ export async function openTestStores(kind: (typeof storeKinds)[number]) {
 /** Defaults to in-memory stores and a verifier that accepts any ID token as the subject of a user. */
 export function createTestServer(overrides: Partial<ServerServices> = {}) {
   return createServer({
+    config: configSchema.parse({}),
     stores: createMemoryStores(),
     verifyIdToken: async (subject) => ({ subject, email: `${subject}@example.com` }),
     getTime: Date.now,

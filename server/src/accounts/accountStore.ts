@@ -24,8 +24,8 @@ export interface AccountStore {
   /** Also returns an expired token. */
   findToken(hash: string): Promise<(StoredToken & { isOwnerDeleted: boolean }) | undefined>;
   /**
-   * Atomically stores `usedToken.expiresAt` and inserts `newTokens`.
-   * Returns false, and changes nothing, if the session has been revoked.
+   * Atomically stores `usedToken.expiresAt`, deletes the session's refresh tokens that expire before it, and
+   * inserts `newTokens`. Returns false, and changes nothing, if the session has been revoked.
    */
   rotateTokens(usedToken: StoredToken, newTokens: StoredToken[]): Promise<boolean>;
   revokeSession(sessionId: string): Promise<void>;

@@ -74,6 +74,12 @@ export function createPostgresAccountStore(database: Database): AccountStore {
           .where('hash', '=', usedToken.hash)
           .executeTakeFirstOrThrow();
         if (numUpdatedRows === 0n) return false;
+        await transaction
+          .deleteFrom('tokens')
+          .where('session_id', '=', usedToken.sessionId)
+          .where('kind', '=', 'refresh')
+          .where('expires_at', '<', new Date(usedToken.expiresAt))
+          .execute();
         await insertTokens(transaction, newTokens);
         return true;
       }),

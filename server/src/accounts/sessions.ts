@@ -5,8 +5,11 @@ import type { AccountStore, Identity, TokenKind, User } from './accountStore';
 import { AccountDeletedError, UnauthorizedError } from './errors';
 import { createToken, hashToken } from './tokens';
 
-/** A used refresh token stays valid this long, so that a device can retry after a lost reply. */
-const REFRESH_GRACE_MS = DAY_MS;
+/**
+ * A used refresh token stays valid this long, or until its successor is used, so that a device that lost the
+ * reply can retry the next time the app is opened.
+ */
+const REFRESH_GRACE_MS = 7 * DAY_MS;
 
 export type SessionService = ReturnType<typeof createSessionService>;
 

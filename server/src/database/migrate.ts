@@ -1,10 +1,12 @@
 import { Migrator, type Migration } from 'kysely';
 import { accountsMigration } from '../accounts/migration';
+import { rateLimitMigration } from '../rateLimit/tables';
 import type { Database } from './database';
 
 /** Applied in the order of their names. */
 const migrations: Record<string, Migration> = {
   '001-accounts': accountsMigration,
+  '002-rate-limits': rateLimitMigration,
 };
 
 /** Safe to call from several instances at once: Kysely's migrator holds an advisory lock. */

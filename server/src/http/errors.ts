@@ -35,3 +35,7 @@ export function handleError(error: FastifyError, request: FastifyRequest, reply:
   request.log.error({ err: error }, 'Request failed');
   return reply.code(500).send({ error: 'internal', message: 'Internal server error' });
 }
+
+export function handleNotFound(_request: FastifyRequest, reply: FastifyReply) {
+  return reply.code(404).send({ error: 'notFound', message: 'No route matches the method and path' });
+}

@@ -1,0 +1,41 @@
+import closeWithGrace from 'close-with-grace';
+import type { FastifyInstance } from 'fastify';
+import type { Config } from './config';
+import { createServer, type ServerServices } from './createServer';
+import { createLogger } from './http/logging';
+import { scheduleMaintenance } from './maintenance';
+
+/** Longer than the 20 s that a lookup may take. */
+const SHUTDOWN_TIMEOUT_MS = 25_000;
+
+async function startListening(server: FastifyInstance, { HOST, PORT }: Config) {
+  await server.listen({ host: HOST, port: PORT }).catch((error: NodeJS.ErrnoException) => {
+    throw new Error(
+      error.code === 'EADDRINUSE'
+        ? `PORT: port ${PORT} is in use; stop the other process or set PORT to a free port`
+        : `HOST, PORT: ${error.message}`,
+    );
+  });
+}
+
+/** Starts the server as the main task of this process, which exits on SIGINT or SIGTERM once requests finish. */
+export async function runServer(services: Pick<ServerServices, 'config' | 'stores' | 'verifyIdToken'>) {
+  const { config, stores } = services;
+  const logger = createLogger(config.LOG_LEVEL);
+  const server = await createServer({ ...services, logger, getTime: Date.now });
+  scheduleMaintenance(server, stores, Date.now);
+  await startListening(server, config);
+
+  closeWithGrace({ delay: SHUTDOWN_TIMEOUT_MS, logger }, async ({ err }) => {
+    if (err) logger.fatal({ err }, 'Uncaught error');
+    await server.close();
+    await stores.close();
+  });
+  return server;
+}
+
+/** Ends a command that could not start, with its reason and no stack trace. */
+export function exitWithError(error: Error): never {
+  console.error(error.message);
+  process.exit(1);
+}
