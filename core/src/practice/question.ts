@@ -2,7 +2,7 @@ import type { Card } from '../model/card';
 
 export type PracticeCard = Pick<
   Card,
-  'id' | 'term' | 'phonetic' | 'meaning' | 'examples' | 'pos' | 'grammar' | 'synonyms' | 'schedule'
+  'id' | 'term' | 'phonetic' | 'meaning' | 'examples' | 'pos' | 'synonyms' | 'schedule'
 >;
 
 export interface ExpectedAnswer {
