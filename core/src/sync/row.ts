@@ -38,3 +38,8 @@ export interface Row<Kind extends RowKind = RowKind> {
 export function isDeletableKind(kind: RowKind): kind is DeletableKind {
   return deletableKinds.some((deletableKind) => deletableKind === kind);
 }
+
+/** Identifies a row among those of every kind. */
+export function getRowKey({ kind, id }: Pick<Row, 'kind' | 'id'>): string {
+  return `${kind}/${id}`;
+}

@@ -1,0 +1,13 @@
+import type { Database } from '../database/database';
+import { purgeDeletedRows } from './deleteRows';
+import { pullRows } from './pullRows';
+import { pushRows } from './pushRows';
+import type { SyncStore } from './syncStore';
+
+export function createPostgresSyncStore(database: Database): SyncStore {
+  return {
+    pushRows: (userId, position, rows, time) => pushRows(database, userId, position, rows, time),
+    pullRows: (userId, position) => pullRows(database, userId, position),
+    purgeDeletedRows: (time) => purgeDeletedRows(database, time),
+  };
+}

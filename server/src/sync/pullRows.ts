@@ -1,0 +1,64 @@
+import { MAX_BATCH_LENGTH, MAX_BATCH_ROWS, type SyncPosition } from '@flashcard/core/sync/protocol';
+import { rowKinds, type RowKind } from '@flashcard/core/sync/row';
+import type { WireRow, WireRows } from '@flashcard/core/sync/wireRow';
+import { sql, type RawBuilder } from 'kysely';
+import type { Database } from '../database/database';
+import { buildWireRowExpression, getTable } from './rowSql';
+import { assertPositionKnown, createCursor, emptyHead, type Cursor, type Head } from './syncStore';
+
+type PageRecord = Record<RowKind, WireRow[] | null> & {
+  head: Head | null;
+  isMarkRecorded: boolean;
+  lastSeq: number | null;
+};
+
+function buildUnion(buildSelect: (kind: RowKind) => RawBuilder<unknown>) {
+  return sql.join(
+    rowKinds.map((kind) => sql`(${buildSelect(kind)})`),
+    sql` UNION ALL `,
+  );
+}
+
+// One statement, and so one snapshot. A page is a range of sequence numbers, which bounds the rows
+// scanned whatever plan PostgreSQL chooses.
+function buildPageQuery(userId: string, { since, mark }: SyncPosition) {
+  const getChangedRows = (kind: RowKind) =>
+    sql`${getTable(kind)} WHERE user_id = ${userId} AND seq > ${since}`;
+  const firstSeqs = buildUnion((kind) => sql`SELECT seq FROM ${getChangedRows(kind)} ORDER BY seq LIMIT 1`);
+  const lengths = buildUnion(
+    (kind) => sql`SELECT seq, json_length FROM ${getChangedRows(kind)} AND seq < (SELECT seq FROM range_end)`,
+  );
+  const rowArrays = rowKinds.map(
+    (kind) => sql`(
+      SELECT json_agg(${buildWireRowExpression(kind)}) FROM ${getChangedRows(kind)} AND seq <= page.last_seq
+    ) AS ${sql.id(kind)}`,
+  );
+  return sql<PageRecord>`
+    WITH range_end AS (SELECT min(seq) + ${MAX_BATCH_ROWS} AS seq FROM (${firstSeqs}) AS first_seqs),
+    offsets AS (
+      SELECT seq, sum(json_length) OVER (ORDER BY seq) - json_length AS json_offset FROM (${lengths}) AS lengths
+    ),
+    page AS (SELECT max(seq) AS last_seq FROM offsets WHERE json_offset < ${MAX_BATCH_LENGTH})
+    SELECT
+      (SELECT json_build_object('seq', seq, 'mark', mark) FROM sync_heads WHERE user_id = ${userId}) AS head,
+      EXISTS (SELECT FROM sync_marks WHERE user_id = ${userId} AND mark = ${mark}) AS "isMarkRecorded",
+      page.last_seq::float8 AS "lastSeq",
+      ${sql.join(rowArrays)}
+    FROM page`;
+}
+
+export async function pullRows(
+  database: Database,
+  userId: string,
+  position: SyncPosition,
+): Promise<Cursor & { rows: WireRows }> {
+  const [page] = (await buildPageQuery(userId, position).execute(database)).rows;
+  if (!page) throw new Error('The page query returned no row');
+  const head = page.head ?? emptyHead;
+  assertPositionKnown(position, head, page.isMarkRecorded);
+  const rows: WireRows = {};
+  for (const kind of rowKinds) {
+    if (page[kind]) rows[kind] = page[kind];
+  }
+  return { ...createCursor(head, page.lastSeq ?? head.seq), rows };
+}

@@ -1,0 +1,67 @@
+import { sumBy } from '@flashcard/core/model/arrays';
+import {
+  initialPosition,
+  MAX_BATCH_ROWS,
+  UnknownMarkError,
+  type PullResponse,
+  type PushResponse,
+} from '@flashcard/core/sync/protocol';
+import { rowKinds } from '@flashcard/core/sync/row';
+import type { WireRow } from '@flashcard/core/sync/wireRow';
+import type { FastifyInstance } from 'fastify';
+import { z } from 'zod';
+import { HttpError } from '../http/errors';
+import type { SyncStore } from './syncStore';
+import { validateRows } from './validateRows';
+
+/** Holds `MAX_BATCH_LENGTH` code units of three bytes each, followed by the largest valid row. */
+const PUSH_BODY_LIMIT_BYTES = 2 * 1024 * 1024;
+
+const positionSchema = z.object({
+  since: z.coerce.number().int().min(0).default(initialPosition.since),
+  mark: z
+    .string()
+    .regex(/^[\w-]{0,64}$/)
+    .default(initialPosition.mark),
+});
+
+// Only the id is checked here, since a rejection must name it. `validateRows` checks the rest.
+const wireRowSchema = z.custom<WireRow>(
+  (value) => Array.isArray(value) && typeof value[0] === 'string',
+  'Expected an array that starts with an id',
+);
+
+const pushRequestSchema = positionSchema.extend({
+  rows: z
+    .partialRecord(z.enum(rowKinds), z.array(wireRowSchema))
+    .refine(
+      (rows) => sumBy(Object.values(rows), (wireRows) => wireRows.length) <= MAX_BATCH_ROWS,
+      `Expected at most ${MAX_BATCH_ROWS} rows`,
+    ),
+});
+
+interface SyncRouteOptions {
+  store: SyncStore;
+  getTime: () => number;
+}
+
+export async function syncRoutes(server: FastifyInstance, { store, getTime }: SyncRouteOptions) {
+  server.addHook('onRequest', server.requireUser);
+
+  // An error thrown here goes to the parent error handler.
+  server.setErrorHandler((error) => {
+    throw error instanceof UnknownMarkError ? new HttpError(409, 'unknownMark', error.message) : error;
+  });
+
+  server.post('/sync/push', { bodyLimit: PUSH_BODY_LIMIT_BYTES }, async (request): Promise<PushResponse> => {
+    const { rows: wireRows, ...position } = pushRequestSchema.parse(request.body);
+    const { rows, rejected } = validateRows(wireRows);
+    const cursor = await store.pushRows(request.caller.id, position, rows, getTime());
+    return { ...cursor, rejected, serverTime: getTime() };
+  });
+
+  server.get('/sync/pull', async (request): Promise<PullResponse> => {
+    const page = await store.pullRows(request.caller.id, positionSchema.parse(request.query));
+    return { ...page, serverTime: getTime() };
+  });
+}

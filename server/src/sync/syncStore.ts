@@ -1,0 +1,32 @@
+import { UnknownMarkError, type SyncPosition, type SyncResponse } from '@flashcard/core/sync/protocol';
+import type { Row } from '@flashcard/core/sync/row';
+import type { WireRows } from '@flashcard/core/sync/wireRow';
+
+/** A user's latest commit: the highest sequence number assigned, and the commit's random mark. */
+export interface Head {
+  seq: number;
+  mark: string;
+}
+
+export const emptyHead: Head = { seq: 0, mark: '' };
+
+export type Cursor = Pick<SyncResponse, 'next' | 'remaining'>;
+
+export function createCursor(head: Head, since: number): Cursor {
+  return { next: { since, mark: head.mark }, remaining: head.seq - since };
+}
+
+export function assertPositionKnown(position: SyncPosition, head: Head, isMarkRecorded: boolean): void {
+  const isMarkKnown = isMarkRecorded || position.mark === emptyHead.mark;
+  if (!isMarkKnown || position.since > head.seq) throw new UnknownMarkError();
+}
+
+/** `pushRows` and `pullRows` reject with `UnknownMarkError` if `position` is not in the user's history. */
+export interface SyncStore {
+  /** Merges `rows`, which are valid and have distinct ids, in one durable transaction. */
+  pushRows(userId: string, position: SyncPosition, rows: Row[], time: number): Promise<Cursor>;
+  /** Reads the next page of changed rows and the head from one snapshot. */
+  pullRows(userId: string, position: SyncPosition): Promise<Cursor & { rows: WireRows }>;
+  /** Reduces to tombstones the rows whose deletion was pushed more than 30 days before `time`. */
+  purgeDeletedRows(time: number): Promise<void>;
+}
