@@ -11,6 +11,11 @@ import { registerHealthRoute } from './http/health';
 import { allowEmptyJsonBody } from './http/jsonBody';
 import { registerSecurityHeaders } from './http/securityHeaders';
 import { registerWebApp } from './http/webApp';
+import type { Dictionaries } from './lookup/dictionaries/types';
+import { lookupRoutes } from './lookup/lookupRoutes';
+import { createLookupService } from './lookup/lookupService';
+import { createLanguageModel } from './lookup/model/languageModel';
+import type { ModelConfig } from './lookup/model/modelConfig';
 import { registerRateLimit } from './rateLimit/rateLimit';
 import type { Stores } from './stores';
 
@@ -22,14 +27,18 @@ export interface ServerServices {
   config: Config;
   stores: Stores;
   verifyIdToken: IdTokenVerifier;
+  dictionaries: Dictionaries;
+  modelConfig: ModelConfig | null;
   /** Milliseconds since the Unix epoch. */
   getTime: () => number;
   logger?: FastifyBaseLogger;
 }
 
 async function apiRoutes(api: FastifyInstance, services: ServerServices) {
-  const { config, stores, verifyIdToken, getTime } = services;
+  const { config, stores, verifyIdToken, dictionaries, modelConfig, getTime } = services;
   const sessions = createSessionService(stores.accounts, getTime);
+  const model = modelConfig && createLanguageModel({ config: modelConfig, quota: stores.quota, getTime });
+  const lookups = createLookupService({ dictionaries, model, entryCache: stores.entryCache });
 
   allowEmptyJsonBody(api);
   registerAuthentication(api, sessions);
@@ -39,6 +48,7 @@ async function apiRoutes(api: FastifyInstance, services: ServerServices) {
   });
 
   await api.register(accountRoutes, { accounts: stores.accounts, sessions, verifyIdToken });
+  await api.register(lookupRoutes, { lookups });
 }
 
 export async function createServer(services: ServerServices) {

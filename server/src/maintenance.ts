@@ -1,11 +1,13 @@
 import { HOUR_MS } from '@flashcard/core/schedule/studyDay';
 import type { FastifyInstance } from 'fastify';
+import { getQuotaDay } from './lookup/quota/quotaStore';
 import type { Stores } from './stores';
 
 /** Each step is idempotent, so several instances may run it at once. */
 export async function runMaintenance(stores: Stores, time: number) {
   await stores.accounts.deleteExpiredTokens(time);
   await stores.rateLimits.deleteEndedWindows(time);
+  await stores.quota.deleteBefore(getQuotaDay(time));
 }
 
 /** Runs the maintenance when the server starts listening, then hourly until it closes. */

@@ -3,6 +3,8 @@ import type { FastifyInstance } from 'fastify';
 import type { Config } from './config';
 import { createServer, type ServerServices } from './createServer';
 import { createLogger } from './http/logging';
+import { openDictionaries } from './lookup/dictionaries/openDictionaries';
+import { readModelConfig } from './lookup/model/modelConfig';
 import { scheduleMaintenance } from './maintenance';
 
 /** Longer than the 20 s that a lookup may take. */
@@ -22,7 +24,11 @@ async function startListening(server: FastifyInstance, { HOST, PORT }: Config) {
 export async function runServer(services: Pick<ServerServices, 'config' | 'stores' | 'verifyIdToken'>) {
   const { config, stores } = services;
   const logger = createLogger(config.LOG_LEVEL);
-  const server = await createServer({ ...services, logger, getTime: Date.now });
+  const modelConfig = readModelConfig(process.env);
+  const dictionaries = await openDictionaries({ directory: config.DICTIONARY_DIR });
+  for (const file of dictionaries.unreadableFiles) logger.warn(file, 'Skipped a file in DICTIONARY_DIR');
+
+  const server = await createServer({ ...services, dictionaries, modelConfig, logger, getTime: Date.now });
   scheduleMaintenance(server, stores, Date.now);
   await startListening(server, config);
 

@@ -3,6 +3,10 @@ import type { AccountStore } from './accounts/accountStore';
 import { createPostgresAccountStore } from './accounts/postgresAccountStore';
 import { connectDatabase, type Database } from './database/database';
 import { migrateDatabase } from './database/migrate';
+import type { EntryCache } from './lookup/cache/entryCache';
+import { createPostgresEntryCache } from './lookup/cache/postgresEntryCache';
+import { createPostgresQuotaStore } from './lookup/quota/postgresQuotaStore';
+import type { QuotaStore } from './lookup/quota/quotaStore';
 import { createPostgresRateLimitStore } from './rateLimit/postgresRateLimitStore';
 import type { RateLimitStore } from './rateLimit/rateLimitStore';
 
@@ -10,6 +14,8 @@ import type { RateLimitStore } from './rateLimit/rateLimitStore';
 export interface Stores {
   accounts: AccountStore;
   rateLimits: RateLimitStore;
+  quota: QuotaStore;
+  entryCache: EntryCache;
   /** Rejects if the storage is unreachable. */
   checkHealth(): Promise<void>;
   close(): Promise<void>;
@@ -19,6 +25,8 @@ export function createPostgresStores(database: Database): Stores {
   return {
     accounts: createPostgresAccountStore(database),
     rateLimits: createPostgresRateLimitStore(database),
+    quota: createPostgresQuotaStore(database),
+    entryCache: createPostgresEntryCache(database),
     async checkHealth() {
       await sql`SELECT 1`.execute(database);
     },

@@ -1,6 +1,8 @@
 import { sessionSchema, guestSessionSchema } from '@flashcard/core/model/account';
 import { configSchema } from '@flashcard/server/config';
 import { createServer, type ServerServices } from '@flashcard/server/createServer';
+import { createLogger } from '@flashcard/server/http/logging';
+import { openDictionaries } from '@flashcard/server/lookup/dictionaries/openDictionaries';
 import { createPostgresStores } from '@flashcard/server/stores';
 import type { FastifyInstance } from 'fastify';
 import { createMemoryStores } from '../../dev/serverStandIns/memoryStores';
@@ -16,14 +18,25 @@ export async function openTestStores(kind: (typeof storeKinds)[number]) {
 }
 
 /** Defaults to in-memory stores and a verifier that accepts any ID token as the subject of a user. */
-export function createTestServer(overrides: Partial<ServerServices> = {}) {
+export async function createTestServer(overrides: Partial<ServerServices> = {}) {
   return createServer({
     config: configSchema.parse({}),
     stores: createMemoryStores(),
     verifyIdToken: async (subject) => ({ subject, email: `${subject}@example.com` }),
+    dictionaries: overrides.dictionaries ?? (await openDictionaries()),
+    modelConfig: null,
     getTime: Date.now,
     ...overrides,
   });
+}
+
+/** The production logger, writing to memory. */
+export function createCapturingLogger() {
+  const lines: string[] = [];
+  return {
+    logger: createLogger('info', { write: (line) => lines.push(line) }),
+    readLog: () => lines.join(''),
+  };
 }
 
 export function createBearerHeaders(token: string) {

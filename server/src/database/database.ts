@@ -1,9 +1,10 @@
 import { Kysely, PostgresDialect } from 'kysely';
 import pg from 'pg';
 import type { AccountTables } from '../accounts/tables';
+import type { LookupTables } from '../lookup/lookupTables';
 import type { RateLimitTables } from '../rateLimit/tables';
 
-export type Tables = AccountTables & RateLimitTables;
+export type Tables = AccountTables & RateLimitTables & LookupTables;
 
 /** A `Transaction<Tables>` is also a `Database`. */
 export type Database = Kysely<Tables>;

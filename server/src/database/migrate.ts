@@ -1,5 +1,6 @@
 import { Migrator, type Migration } from 'kysely';
 import { accountsMigration } from '../accounts/migration';
+import { lookupMigration } from '../lookup/lookupTables';
 import { rateLimitMigration } from '../rateLimit/tables';
 import type { Database } from './database';
 
@@ -7,6 +8,7 @@ import type { Database } from './database';
 const migrations: Record<string, Migration> = {
   '001-accounts': accountsMigration,
   '002-rate-limits': rateLimitMigration,
+  '003-lookup': lookupMigration,
 };
 
 /** Safe to call from several instances at once: Kysely's migrator holds an advisory lock. */

@@ -3,7 +3,7 @@ import { ZodError } from 'zod';
 
 const MAX_REPORTED_ISSUES = 5;
 
-/** Replies with `statusCode` and the body `{ error: code, message, ...details }`. */
+/** Replies with `statusCode` and the body `{ code, message, ...details }`. */
 export class HttpError extends Error {
   constructor(
     readonly statusCode: number,
@@ -24,18 +24,18 @@ function describeIssues(error: ZodError) {
 
 export function handleError(error: FastifyError, request: FastifyRequest, reply: FastifyReply) {
   if (error instanceof HttpError) {
-    return reply.code(error.statusCode).send({ error: error.code, message: error.message, ...error.details });
+    return reply.code(error.statusCode).send({ code: error.code, message: error.message, ...error.details });
   }
   if (error instanceof ZodError) {
-    return reply.code(400).send({ error: 'invalidRequest', message: describeIssues(error) });
+    return reply.code(400).send({ code: 'invalidRequest', message: describeIssues(error) });
   }
   if (error.statusCode !== undefined && error.statusCode >= 400 && error.statusCode < 500) {
-    return reply.code(error.statusCode).send({ error: 'invalidRequest', message: error.message });
+    return reply.code(error.statusCode).send({ code: 'invalidRequest', message: error.message });
   }
   request.log.error({ err: error }, 'Request failed');
-  return reply.code(500).send({ error: 'internal', message: 'Internal server error' });
+  return reply.code(500).send({ code: 'internal', message: 'Internal server error' });
 }
 
 export function handleNotFound(_request: FastifyRequest, reply: FastifyReply) {
-  return reply.code(404).send({ error: 'notFound', message: 'No route matches the method and path' });
+  return reply.code(404).send({ code: 'notFound', message: 'No route matches the method and path' });
 }
