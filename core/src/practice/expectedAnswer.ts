@@ -15,6 +15,7 @@ export function getExpectedTerm(card: PracticeCard, language: string): ExpectedA
     spellings: [...new Set([...spellings, ...headwords, card.term])],
     readings: getReadings(card),
     otherForms: [],
+    languageTag,
   };
 }
 
@@ -32,5 +33,6 @@ export function getExpectedGap(card: PracticeCard, language: string, gapTexts: s
     spellings: acceptsDictionaryForm ? [form, ...term.spellings] : [form],
     readings: [...conjugatedReadings, ...term.readings],
     otherForms: term.spellings,
+    languageTag: term.languageTag,
   };
 }

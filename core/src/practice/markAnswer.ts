@@ -4,6 +4,7 @@ import { AGAIN, GOOD, HARD, type Grade } from '../model/schedule';
 import { collapseWhitespace, toHiragana, toSearchKey, toTermKey } from '../model/text';
 import type { ExpectedAnswer, QuestionOf } from './question';
 import { hasMatchingTones, toTonelessKey } from './readings';
+import { removeCitationPrefix } from './spellings';
 
 export interface DiffPart {
   text: string;
@@ -29,14 +30,15 @@ const WRONG: Mark = { verdict: 'wrong', suggestedGrade: AGAIN };
 
 const LETTERS_PER_TYPO = 4;
 const MAX_TYPO_COUNT = 2;
-const IGNORED_PUNCTUATION = /[\s.,!?¡¿;:"“”«»。、・~〜–-]/g;
+const IGNORED_PUNCTUATION = /[\s!?¡¿;"“”«»。、・~〜]|[.,:–-](?!\d)/g;
 // After NFKC, these remain only as Cyrillic stress marks, the dot of a lower-cased İ, Hebrew points and
 // Arabic vowel signs, none of which people type.
 const UNTYPED_MARKS = /\u0301|\u0307|[\u0591-\u05c7]|[\u064b-\u065f]/g;
 
 /** Folds case, width, kana type, spacing and sentence punctuation. Accents are spelling, so they stay. */
 function toAnswerKey(text: string): string {
-  const key = toHiragana(toTermKey(text)).replace(/[’‘]/g, "'").replace(UNTYPED_MARKS, '');
+  // Upper-casing first equates ß with SS and the Turkish ı with I.
+  const key = toHiragana(toTermKey(text.toUpperCase())).replace(/[’‘]/g, "'").replace(UNTYPED_MARKS, '');
   return key.replace(IGNORED_PUNCTUATION, '') || key;
 }
 
@@ -77,6 +79,14 @@ export function markTypedAnswer(expected: ExpectedAnswer, typedText: string): Ty
     toTonelessKey(reading) === toTonelessKey(typedKey) && hasMatchingTones(typedText, reading);
   if (expected.spellings.some(isSpelling) || expected.readings.some(isReading)) return CORRECT;
   if (expected.otherForms.some(isSpelling)) return createNearMiss(typedText, expected.text);
+
+  const removeArticle = (text: string) => removeCitationPrefix(text.trim(), expected.languageTag);
+  if (expected.spellings.map(toAnswerKey).includes(toAnswerKey(removeArticle(typedText)))) {
+    // An article can be wrong only if the card states one.
+    return removeArticle(expected.text) === expected.text
+      ? CORRECT
+      : createNearMiss(typedText, expected.text);
+  }
 
   const nearAnswer =
     expected.spellings.find((spelling) =>

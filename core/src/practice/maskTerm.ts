@@ -45,6 +45,6 @@ export function maskTerm(text: string, word: MaskedWord, language: string): stri
 export function getMaskedMeaning(card: MaskedWord & { meaning: string }, language: string): string {
   return maskTerm(card.meaning, card, language)
     .split('\n')
-    .filter((sense) => /[\p{L}\p{N}\p{S}]/u.test(sense))
+    .filter((sense) => (sense.includes(MASK) ? /\p{L}/u.test(sense) : sense.trim() !== ''))
     .join('\n');
 }

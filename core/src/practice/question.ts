@@ -14,6 +14,8 @@ export interface ExpectedAnswer {
   readings: string[];
   /** The right word in the wrong form, which is a near miss however many letters differ. */
   otherForms: string[];
+  /** Determines which leading words of an answer are articles. */
+  languageTag: string;
 }
 
 export interface SentencePart {

@@ -9,17 +9,17 @@ const LISTED_ENDING = /,\s*["¨]?[-–].*$/;
 const AFFIX_MARK = /^[~～〜]|[~～〜]$/g;
 
 /** Articles and infinitive markers that word lists put before a headword. */
-const citationPrefixes: Record<string, RegExp> = {
-  da: /^(at|en|et) /i,
-  de: /^(der|die|das|sich) /i,
-  en: /^(to|an?|the) /i,
-  es: /^(el|la|los|las|una?) /i,
-  fr: /^((le|la|les|une?|se) |[ls]['’])/i,
-  it: /^((il|lo|la|i|gli|le|un[oa]?) |l['’])/i,
-  nb: /^(å|en|ei|et) /i,
-  nl: /^(de|het|zich) /i,
-  pt: /^(os?|as?|uma?) /i,
-  sv: /^(att|en|ett) /i,
+const citationPrefixes: Record<string, string[]> = {
+  da: ['at ', 'en ', 'et '],
+  de: ['der ', 'die ', 'das ', 'sich '],
+  en: ['to ', 'a ', 'an ', 'the '],
+  es: ['el ', 'la ', 'los ', 'las ', 'un ', 'una '],
+  fr: ['le ', 'la ', 'les ', "l'", 'un ', 'une ', 'se ', "s'"],
+  it: ['il ', 'lo ', 'la ', 'i ', 'gli ', 'le ', "l'", 'un ', 'uno ', 'una '],
+  nb: ['å ', 'en ', 'ei ', 'et '],
+  nl: ['de ', 'het ', 'zich '],
+  pt: ['o ', 'a ', 'os ', 'as ', 'um ', 'uma '],
+  sv: ['att ', 'en ', 'ett '],
 };
 
 /** The ways to write `term` without its annotations: "colo(u)r (n.)" gives "color" and "colour". */
@@ -32,6 +32,7 @@ export function getSpellings(term: string): string[] {
 }
 
 export function removeCitationPrefix(spelling: string, languageTag: string): string {
-  const prefix = citationPrefixes[languageTag];
-  return prefix ? spelling.replace(prefix, '') : spelling;
+  const key = spelling.toLowerCase().replace('’', "'");
+  const prefix = citationPrefixes[languageTag]?.find((candidate) => key.startsWith(candidate));
+  return spelling.slice(prefix?.length);
 }

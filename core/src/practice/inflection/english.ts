@@ -51,8 +51,8 @@ function appendVowelSuffix(word: string, suffix: string): string[] {
   const stem = word.slice(0, -1);
   if (suffix === 'ing' && word.endsWith('ie')) return [`${word.slice(0, -2)}ying`];
   if (suffix === 'ing' && /[eoy]e$/.test(word)) return [`${word}ing`];
-  // The stem needs a vowel: "seed" and "thing" are not forms of "see" and "the".
-  if (word.endsWith('e')) return /[aeiouy]/.test(stem) ? [stem + suffix] : [];
+  // "seed" and "thing" are not forms of "see" and "the".
+  if (word.endsWith('e')) return /^.[eh]e$/.test(word) ? [] : [stem + suffix];
   if (suffix !== 'ing' && /[^aeiou]y$/.test(word)) return [`${stem}i${suffix}`];
   if (word.endsWith('ic')) return [`${word}k${suffix}`];
   if (!/([^aeiou]|qu)[aeiou][^aeiouwxy]$/.test(word)) return [word + suffix];
