@@ -3,10 +3,13 @@ import { createMemoryAccountStore } from './memoryAccountStore';
 import { createMemoryEntryCache } from './memoryEntryCache';
 import { createMemoryQuotaStore } from './memoryQuotaStore';
 import { createMemoryRateLimitStore } from './memoryRateLimitStore';
+import { createMemorySyncStore } from './memorySyncStore';
 
 export function createMemoryStores(): Stores {
+  const sync = createMemorySyncStore();
   return {
-    accounts: createMemoryAccountStore(() => undefined),
+    accounts: createMemoryAccountStore(sync.deleteSyncRows),
+    sync,
     rateLimits: createMemoryRateLimitStore(),
     quota: createMemoryQuotaStore(),
     entryCache: createMemoryEntryCache(),

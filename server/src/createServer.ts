@@ -18,6 +18,7 @@ import { createLanguageModel } from './lookup/model/languageModel';
 import type { ModelConfig } from './lookup/model/modelConfig';
 import { registerRateLimit } from './rateLimit/rateLimit';
 import type { Stores } from './stores';
+import { syncRoutes } from './sync/routes';
 
 /** A route that takes a larger body sets its own `bodyLimit`. */
 const DEFAULT_BODY_LIMIT_BYTES = 16 * 1024;
@@ -48,6 +49,7 @@ async function apiRoutes(api: FastifyInstance, services: ServerServices) {
   });
 
   await api.register(accountRoutes, { accounts: stores.accounts, sessions, verifyIdToken });
+  await api.register(syncRoutes, { store: stores.sync, getTime });
   await api.register(lookupRoutes, { lookups });
 }
 

@@ -8,6 +8,7 @@ export async function runMaintenance(stores: Stores, time: number) {
   await stores.accounts.deleteExpiredTokens(time);
   await stores.rateLimits.deleteEndedWindows(time);
   await stores.quota.deleteBefore(getQuotaDay(time));
+  await stores.sync.purgeDeletedRows(time);
 }
 
 /** Runs the maintenance when the server starts listening, then hourly until it closes. */

@@ -9,10 +9,13 @@ import { createPostgresQuotaStore } from './lookup/quota/postgresQuotaStore';
 import type { QuotaStore } from './lookup/quota/quotaStore';
 import { createPostgresRateLimitStore } from './rateLimit/postgresRateLimitStore';
 import type { RateLimitStore } from './rateLimit/rateLimitStore';
+import { createPostgresSyncStore } from './sync/postgresSyncStore';
+import type { SyncStore } from './sync/syncStore';
 
 /** All the state of the server. */
 export interface Stores {
   accounts: AccountStore;
+  sync: SyncStore;
   rateLimits: RateLimitStore;
   quota: QuotaStore;
   entryCache: EntryCache;
@@ -24,6 +27,7 @@ export interface Stores {
 export function createPostgresStores(database: Database): Stores {
   return {
     accounts: createPostgresAccountStore(database),
+    sync: createPostgresSyncStore(database),
     rateLimits: createPostgresRateLimitStore(database),
     quota: createPostgresQuotaStore(database),
     entryCache: createPostgresEntryCache(database),

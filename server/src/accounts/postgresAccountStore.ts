@@ -1,6 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import { sql } from 'kysely';
 import type { Database } from '../database/database';
+import { deleteSyncRows } from '../sync/deleteRows';
 import type { AccountStore, StoredToken } from './accountStore';
 
 const userColumns = ['id', 'subject', 'email'] as const;
@@ -38,6 +39,7 @@ export function createPostgresAccountStore(database: Database): AccountStore {
       database.transaction().execute(async (transaction) => {
         // This waits for transactions that hold lockUserAgainstDeletion, so their rows are deleted too.
         await transaction.deleteFrom('users').where('id', '=', userId).execute();
+        await deleteSyncRows(transaction, userId);
         await transaction
           .insertInto('deleted_users')
           .values({ id: userId })

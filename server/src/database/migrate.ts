@@ -2,6 +2,7 @@ import { Migrator, type Migration } from 'kysely';
 import { accountsMigration } from '../accounts/migration';
 import { lookupMigration } from '../lookup/lookupTables';
 import { rateLimitMigration } from '../rateLimit/tables';
+import { syncMigration } from '../sync/migration';
 import type { Database } from './database';
 
 /** Applied in the order of their names. */
@@ -9,6 +10,7 @@ const migrations: Record<string, Migration> = {
   '001-accounts': accountsMigration,
   '002-rate-limits': rateLimitMigration,
   '003-lookup': lookupMigration,
+  '004-sync': syncMigration,
 };
 
 /** Safe to call from several instances at once: Kysely's migrator holds an advisory lock. */
