@@ -1,4 +1,5 @@
 import { z } from 'zod';
+import { findLanguage } from './languages';
 import { limits } from './limits';
 import { lookupResultSchema } from './lookup';
 import { createRequiredTextSchema, createTextSchema, languageTagSchema } from './primitives';
@@ -9,14 +10,23 @@ export const MAX_TOPIC_EXCLUDED_COUNT = 500;
 export const learnerLevels = ['beginner', 'intermediate', 'advanced'] as const;
 export type LearnerLevel = (typeof learnerLevels)[number];
 
+export const wordlistCategories = ['exam', 'professional', 'general'] as const;
+
+/** Parses a BCP 47 tag into its row of the language table. */
+export const knownLanguageSchema = z.string().transform((tag, context) => {
+  const language = findLanguage(tag);
+  if (!language) context.addIssue('Expected the tag of a supported language, such as en, ja or zh-Hans');
+  return language ?? z.NEVER;
+});
+
 /** An item of `GET /wordlists`. */
 export const wordlistSummarySchema = z.object({
   id: z.string(),
   name: z.string(),
   language: languageTagSchema,
   size: z.int(),
-  category: z.enum(['exam', 'professional', 'general']),
-  /** A `LearnerLevel` for the bundled lists; the operator's own label otherwise. */
+  category: z.enum(wordlistCategories),
+  /** A `LearnerLevel`, the operator's own label such as "N3", or empty. */
   level: z.string(),
   subject: z.string(),
   origin: z.enum(['modelWritten', 'operator']),
@@ -27,27 +37,27 @@ export const wordlistSummarySchema = z.object({
 export type WordlistSummary = z.infer<typeof wordlistSummarySchema>;
 
 /** The reply of `GET /wordlists/:id`, `POST /wordlists/from-text` and `POST /wordlists/from-topic`. */
-export const proposedWordsSchema = z.object({
-  language: languageTagSchema,
-  words: z.array(lookupResultSchema),
-});
-export type ProposedWords = z.infer<typeof proposedWordsSchema>;
+export const proposedWordsSchema = z.object({ words: z.array(lookupResultSchema) });
+
+const learnerFields = {
+  sourceLang: knownLanguageSchema,
+  targetLang: knownLanguageSchema,
+  level: z.enum(learnerLevels),
+};
 
 export const textRequestSchema = z.object({
+  ...learnerFields,
   text: createRequiredTextSchema(limits.analyzedTextLength),
-  sourceLang: languageTagSchema,
-  targetLang: languageTagSchema,
-  level: z.enum(learnerLevels),
 });
-export type TextRequest = z.infer<typeof textRequestSchema>;
+export type TextRequestBody = z.input<typeof textRequestSchema>;
+export type TextRequest = z.output<typeof textRequestSchema>;
 
 export const topicRequestSchema = z.object({
+  ...learnerFields,
   topic: createRequiredTextSchema(limits.queryLength),
-  sourceLang: languageTagSchema,
-  targetLang: languageTagSchema,
-  level: z.enum(learnerLevels),
   count: z.int().min(1).max(MAX_TOPIC_WORD_COUNT),
   /** Terms proposed earlier, which are not repeated. */
   excludedTerms: z.array(createTextSchema(limits.termLength)).max(MAX_TOPIC_EXCLUDED_COUNT).default([]),
 });
-export type TopicRequest = z.infer<typeof topicRequestSchema>;
+export type TopicRequestBody = z.input<typeof topicRequestSchema>;
+export type TopicRequest = z.output<typeof topicRequestSchema>;

@@ -1,0 +1,14 @@
+export interface Token {
+  /** The dictionary form, as far as the analyzer can tell. */
+  lemma: string;
+  reading?: string;
+  /** `ambiguous` is a capitalised word in a position where any word would be capitalised. */
+  kind: 'word' | 'name' | 'ambiguous';
+}
+
+export interface Analyzer {
+  /** Omits numbers, punctuation and function words. */
+  tokenize(sentence: string): Token[];
+  /** 1 for the commonest word; null for a word that is too rare to be ranked. */
+  getFrequencyRank(lemma: string): number | null;
+}

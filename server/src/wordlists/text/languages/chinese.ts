@@ -1,0 +1,39 @@
+import { Jieba } from '@node-rs/jieba';
+import { createLazyLoader } from '../../../lookup/dictionaries/loading';
+import type { Lexicon } from '../../../lookup/dictionaries/types';
+import type { Analyzer, Token } from './analyzer';
+
+const HAN_WORD = /^\p{Script=Han}+$/u;
+const NUMBER = /^第?[〇零一二两兩三四五六七八九十百千万萬亿億几幾]+$/;
+/** Jieba's part-of-speech tags for the names of people, places and organisations. */
+const NAME_TAG = /^n[rst]/;
+
+const loadSegmenter = createLazyLoader(async () =>
+  Jieba.withDict((await import('@node-rs/jieba/dict.js')).dict),
+);
+
+/** Splits a compound that the dictionary lacks into its longest headwords of two or more characters. */
+function splitCompound(lexicon: Lexicon, compound: string): string[] {
+  for (let end = compound.length; end >= 2; end--) {
+    const prefix = compound.slice(0, end);
+    if (lexicon.hasHeadword(prefix)) return [prefix, ...splitCompound(lexicon, compound.slice(end))];
+  }
+  return compound.length > 2 ? splitCompound(lexicon, compound.slice(1)) : [];
+}
+
+export async function loadChineseAnalyzer(lexicon: Lexicon): Promise<Analyzer> {
+  const segmenter = await loadSegmenter();
+  return {
+    tokenize: (sentence) =>
+      segmenter
+        .tag(sentence, true)
+        .filter(({ word }) => HAN_WORD.test(word))
+        .flatMap(({ word, tag }) => {
+          if (lexicon.hasHeadword(word)) return [word];
+          return NAME_TAG.test(tag) ? [] : splitCompound(lexicon, word);
+        })
+        .filter((word) => !NUMBER.test(word))
+        .map((lemma): Token => ({ lemma, kind: 'word' })),
+    getFrequencyRank: (lemma) => lexicon.getFrequencyRank(lemma),
+  };
+}

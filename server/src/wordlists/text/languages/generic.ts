@@ -1,0 +1,29 @@
+import { containsScriptOf } from '@flashcard/core/model/languages';
+import type { Language } from '@flashcard/core/model/languageTable';
+import type { Analyzer, Token } from './analyzer';
+import { createCaseClassifier } from './capitalization';
+
+const LANGUAGES_WITH_CAPITALIZED_NOUNS = ['de', 'lb'];
+const LANGUAGES_WITH_ELISION = ['fr', 'it', 'ca'];
+const ELIDED_PREFIX = /^(?:\p{L}|\p{L}*(?:qu|ll)|un)['’]/iu;
+
+/** Unicode word segmentation. Lemmas are the forms of the text, which the dictionary may reduce further. */
+export function createGenericAnalyzer(
+  language: Language,
+  getFrequencyRank: Analyzer['getFrequencyRank'],
+): Analyzer {
+  const { tag } = language;
+  const segmenter = new Intl.Segmenter(tag, { granularity: 'word' });
+  return {
+    tokenize(sentence) {
+      const classifyCase = createCaseClassifier(sentence);
+      return [...segmenter.segment(sentence)].flatMap(({ segment, index }): Token[] => {
+        const word = LANGUAGES_WITH_ELISION.includes(tag) ? segment.replace(ELIDED_PREFIX, '') : segment;
+        if (word.length < 2 || /[\p{N}._]/u.test(word) || !containsScriptOf(language, word)) return [];
+        if (LANGUAGES_WITH_CAPITALIZED_NOUNS.includes(tag)) return [{ lemma: word, kind: 'word' }];
+        return [{ lemma: word.toLocaleLowerCase(tag), kind: classifyCase(word, index) }];
+      });
+    },
+    getFrequencyRank: (lemma) => getFrequencyRank(lemma.toLocaleLowerCase(tag)),
+  };
+}

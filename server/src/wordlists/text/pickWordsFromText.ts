@@ -1,0 +1,44 @@
+import { extractSubtitleText } from '@flashcard/core/formats/subtitles';
+import { limits } from '@flashcard/core/model/limits';
+import type { LookupResult } from '@flashcard/core/model/lookup';
+import { toTermKey } from '@flashcard/core/model/text';
+import type { TextRequest } from '@flashcard/core/model/wordlist';
+import type { Dictionaries } from '../../lookup/dictionaries/types';
+import { loadAnalyzer } from './languages/loadAnalyzer';
+import { isBelowLevel, rankCandidates } from './rankCandidates';
+import { splitSentences } from './sentences';
+import { iterateInTimeSlices } from './timeSlices';
+
+const MAX_CANDIDATE_COUNT = 3000;
+
+/** The dictionaries capitalise a name: its headword in English, and its pinyin in Chinese. */
+function isProperName({ sourceLang, headword, phonetic }: LookupResult): boolean {
+  return /^\p{Lu}/u.test(sourceLang === 'en' ? headword : phonetic);
+}
+
+/**
+ * The words worth learning, most important first, each with its sentence as the first example. In a
+ * language without a dictionary they have no meanings. Nothing of `text` is cached or sent to the model.
+ */
+export async function pickWordsFromText(
+  dictionaries: Dictionaries,
+  { text, sourceLang, targetLang, level }: TextRequest,
+): Promise<LookupResult[]> {
+  const analyzer = await loadAnalyzer(dictionaries, sourceLang);
+  const candidates = await rankCandidates(analyzer, splitSentences(extractSubtitleText(text)), level);
+  const languages = { sourceLang: sourceLang.tag, targetLang: targetLang.tag };
+
+  const wordsByKey = new Map<string, LookupResult>();
+  for await (const { lemma, reading, sentence } of iterateInTimeSlices(
+    candidates.slice(0, MAX_CANDIDATE_COUNT),
+  )) {
+    if (lemma.length > limits.termLength) continue;
+    const { result } = await dictionaries.lookUp({ ...languages, query: lemma, reading, sentence });
+    const key = toTermKey(result.headword);
+    if (result.missReason === 'unknownWord' || isProperName(result) || wordsByKey.has(key)) continue;
+    if (isBelowLevel(analyzer, result.headword, level)) continue;
+    const otherExamples = result.examples.filter(({ src }) => src !== sentence);
+    wordsByKey.set(key, { ...result, examples: [{ src: sentence, tgt: '' }, ...otherExamples] });
+  }
+  return [...wordsByKey.values()];
+}
