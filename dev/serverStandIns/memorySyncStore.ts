@@ -1,5 +1,5 @@
 import { toTombstone } from '@flashcard/core/sync/merge';
-import { MAX_BATCH_LENGTH, MAX_BATCH_ROWS, type SyncPosition } from '@flashcard/core/sync/protocol';
+import { MAX_BATCH_LENGTH, type PullRequest, type SyncPosition } from '@flashcard/core/sync/protocol';
 import { getRowKey } from '@flashcard/core/sync/row';
 import { encodeWireRow, groupWireRows } from '@flashcard/core/sync/wireRow';
 import { planPush, type SequencedRow } from '@flashcard/server/sync/planPush';
@@ -18,11 +18,11 @@ interface UserData {
   records: Map<string, SequencedRow & { purgeAt: number | null }>;
 }
 
-function selectPage({ records }: UserData, since: number) {
+function selectPage({ records }: UserData, { since, limit }: PullRequest) {
   const changedRecords = [...records.values()].filter(({ seq }) => seq > since).sort((a, b) => a.seq - b.seq);
   const page = [];
   let pageLength = 0;
-  for (const { row, seq } of changedRecords.slice(0, MAX_BATCH_ROWS)) {
+  for (const { row, seq } of changedRecords.slice(0, limit)) {
     const wireRow = encodeWireRow(row);
     page.push({ kind: row.kind, seq, wireRow });
     pageLength += JSON.stringify(wireRow).length;
@@ -31,9 +31,9 @@ function selectPage({ records }: UserData, since: number) {
   return page;
 }
 
-export function createMemorySyncStore(): SyncStore & { deleteSyncRows(userId: string): void } {
-  const users = new Map<string, UserData>();
-
+export function createMemorySyncStore(
+  users = new Map<string, UserData>(),
+): SyncStore & { deleteSyncRows(userId: string): void } {
   function getUserData(userId: string, position: SyncPosition): UserData {
     const user: UserData = users.get(userId) ?? { head: emptyHead, marks: new Set(), records: new Map() };
     users.set(userId, user);
@@ -54,9 +54,9 @@ export function createMemorySyncStore(): SyncStore & { deleteSyncRows(userId: st
       return plan.cursor;
     },
 
-    async pullRows(userId, position) {
-      const user = getUserData(userId, position);
-      const page = selectPage(user, position.since);
+    async pullRows(userId, request) {
+      const user = getUserData(userId, request);
+      const page = selectPage(user, request);
       return { ...createCursor(user.head, page.at(-1)?.seq ?? user.head.seq), rows: groupWireRows(page) };
     },
 

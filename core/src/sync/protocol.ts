@@ -6,7 +6,7 @@ export const MAX_BATCH_ROWS = 1000;
 /** In UTF-16 code units of the rows' JSON. The row that reaches the limit is the last of its batch. */
 export const MAX_BATCH_LENGTH = 400_000;
 
-/** How far a device has synced. Also the query string of `GET /sync/pull`. */
+/** How far a device has synced. */
 export type SyncPosition = {
   /** The device holds every change up to this sequence number. */
   since: number;
@@ -15,6 +15,9 @@ export type SyncPosition = {
 };
 
 export const initialPosition: SyncPosition = { since: 0, mark: '' };
+
+/** The query string of `GET /sync/pull`. `limit` is at most `MAX_BATCH_ROWS`. */
+export type PullRequest = SyncPosition & { limit: number };
 
 export interface PushRequest extends SyncPosition {
   rows: WireRows;
@@ -56,5 +59,5 @@ export class UnknownMarkError extends Error {
 /** Both methods reject with `UnknownMarkError` on HTTP 409. Any other rejection fails the sync run. */
 export interface SyncBackend {
   push(request: PushRequest, signal?: AbortSignal): Promise<PushResponse>;
-  pull(position: SyncPosition, signal?: AbortSignal): Promise<PullResponse>;
+  pull(request: PullRequest, signal?: AbortSignal): Promise<PullResponse>;
 }

@@ -7,7 +7,7 @@ import type { SyncStore } from './syncStore';
 export function createPostgresSyncStore(database: Database): SyncStore {
   return {
     pushRows: (userId, position, rows, time) => pushRows(database, userId, position, rows, time),
-    pullRows: (userId, position) => pullRows(database, userId, position),
+    pullRows: (userId, request) => pullRows(database, userId, request),
     purgeDeletedRows: (time) => purgeDeletedRows(database, time),
   };
 }

@@ -1,4 +1,4 @@
-import { MAX_BATCH_LENGTH, MAX_BATCH_ROWS, type SyncPosition } from '@flashcard/core/sync/protocol';
+import { MAX_BATCH_LENGTH, type PullRequest } from '@flashcard/core/sync/protocol';
 import { rowKinds, type RowKind } from '@flashcard/core/sync/row';
 import type { WireRow, WireRows } from '@flashcard/core/sync/wireRow';
 import { sql, type RawBuilder } from 'kysely';
@@ -21,7 +21,7 @@ function buildUnion(buildSelect: (kind: RowKind) => RawBuilder<unknown>) {
 
 // One statement, and so one snapshot. A page is a range of sequence numbers, which bounds the rows
 // scanned whatever plan PostgreSQL chooses.
-function buildPageQuery(userId: string, { since, mark }: SyncPosition) {
+function buildPageQuery(userId: string, { since, mark, limit }: PullRequest) {
   const getChangedRows = (kind: RowKind) =>
     sql`${getTable(kind)} WHERE user_id = ${userId} AND seq > ${since}`;
   const firstSeqs = buildUnion((kind) => sql`SELECT seq FROM ${getChangedRows(kind)} ORDER BY seq LIMIT 1`);
@@ -34,7 +34,7 @@ function buildPageQuery(userId: string, { since, mark }: SyncPosition) {
     ) AS ${sql.id(kind)}`,
   );
   return sql<PageRecord>`
-    WITH range_end AS (SELECT min(seq) + ${MAX_BATCH_ROWS} AS seq FROM (${firstSeqs}) AS first_seqs),
+    WITH range_end AS (SELECT min(seq) + ${limit} AS seq FROM (${firstSeqs}) AS first_seqs),
     offsets AS (
       SELECT seq, sum(json_length) OVER (ORDER BY seq) - json_length AS json_offset FROM (${lengths}) AS lengths
     ),
@@ -50,12 +50,12 @@ function buildPageQuery(userId: string, { since, mark }: SyncPosition) {
 export async function pullRows(
   database: Database,
   userId: string,
-  position: SyncPosition,
+  request: PullRequest,
 ): Promise<Cursor & { rows: WireRows }> {
-  const [page] = (await buildPageQuery(userId, position).execute(database)).rows;
+  const [page] = (await buildPageQuery(userId, request).execute(database)).rows;
   if (!page) throw new Error('The page query returned no row');
   const head = page.head ?? emptyHead;
-  assertPositionKnown(position, head, page.isMarkRecorded);
+  assertPositionKnown(request, head, page.isMarkRecorded);
   const rows: WireRows = {};
   for (const kind of rowKinds) {
     if (page[kind]) rows[kind] = page[kind];

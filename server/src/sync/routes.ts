@@ -25,6 +25,10 @@ const positionSchema = z.object({
     .default(initialPosition.mark),
 });
 
+const pullRequestSchema = positionSchema.extend({
+  limit: z.coerce.number().int().min(1).max(MAX_BATCH_ROWS).default(MAX_BATCH_ROWS),
+});
+
 // Only the id is checked here, since a rejection must name it. `validateRows` checks the rest.
 const wireRowSchema = z.custom<WireRow>(
   (value) => Array.isArray(value) && typeof value[0] === 'string',
@@ -61,7 +65,7 @@ export async function syncRoutes(server: FastifyInstance, { store, getTime }: Sy
   });
 
   server.get('/sync/pull', async (request): Promise<PullResponse> => {
-    const page = await store.pullRows(request.caller.id, positionSchema.parse(request.query));
+    const page = await store.pullRows(request.caller.id, pullRequestSchema.parse(request.query));
     return { ...page, serverTime: getTime() };
   });
 }

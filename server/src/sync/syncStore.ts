@@ -1,4 +1,9 @@
-import { UnknownMarkError, type SyncPosition, type SyncResponse } from '@flashcard/core/sync/protocol';
+import {
+  UnknownMarkError,
+  type PullRequest,
+  type SyncPosition,
+  type SyncResponse,
+} from '@flashcard/core/sync/protocol';
 import type { Row } from '@flashcard/core/sync/row';
 import type { WireRows } from '@flashcard/core/sync/wireRow';
 
@@ -21,12 +26,12 @@ export function assertPositionKnown(position: SyncPosition, head: Head, isMarkRe
   if (!isMarkKnown || position.since > head.seq) throw new UnknownMarkError();
 }
 
-/** `pushRows` and `pullRows` reject with `UnknownMarkError` if `position` is not in the user's history. */
+/** `pushRows` and `pullRows` reject with `UnknownMarkError` if the position is not in the user's history. */
 export interface SyncStore {
   /** Merges `rows`, which are valid and have distinct ids, in one durable transaction. */
   pushRows(userId: string, position: SyncPosition, rows: Row[], time: number): Promise<Cursor>;
   /** Reads the next page of changed rows and the head from one snapshot. */
-  pullRows(userId: string, position: SyncPosition): Promise<Cursor & { rows: WireRows }>;
+  pullRows(userId: string, request: PullRequest): Promise<Cursor & { rows: WireRows }>;
   /** Reduces to tombstones the rows whose deletion was pushed more than 30 days before `time`. */
   purgeDeletedRows(time: number): Promise<void>;
 }

@@ -1,5 +1,5 @@
 import { toPushedRow } from '../../sync/merge';
-import { MAX_BATCH_LENGTH, MAX_BATCH_ROWS } from '../../sync/protocol';
+import { MAX_BATCH_LENGTH } from '../../sync/protocol';
 import { rowKinds, type RowKind } from '../../sync/row';
 import { tables } from '../../sync/tables';
 import { encodeWireRow, type WireRow } from '../../sync/wireRow';
@@ -40,7 +40,7 @@ export function countPendingRows(reader: Reader): Promise<number> {
   return queryCount(reader, `SELECT ${counts.join(' + ')} AS count`);
 }
 
-export async function readPendingBatch(reader: Reader): Promise<PendingRow[]> {
+export async function readPendingBatch(reader: Reader, rowLimit: number): Promise<PendingRow[]> {
   const batch: PendingRow[] = [];
   let batchLength = 0;
   for (const { kind, condition } of PUSH_ORDER) {
@@ -51,7 +51,7 @@ export async function readPendingBatch(reader: Reader): Promise<PendingRow[]> {
         const wireRow = encodeWireRow(toPushedRow(row));
         batch.push({ kind, id: row.id, pendingWrites: row.pendingWrites, wireRow });
         batchLength += JSON.stringify(wireRow).length;
-        if (batch.length === MAX_BATCH_ROWS || batchLength >= MAX_BATCH_LENGTH) return batch;
+        if (batch.length === rowLimit || batchLength >= MAX_BATCH_LENGTH) return batch;
       }
       if (rows.length < ROWS_PER_QUERY) break;
     }

@@ -27,6 +27,8 @@ export interface SyncProgress {
 export interface SyncContext {
   collection: Collection;
   backend: SyncBackend;
+  /** The most rows in one request or response, up to `MAX_BATCH_ROWS`. */
+  rowLimit: number;
   signal?: AbortSignal;
   onProgress?: (progress: SyncProgress) => void;
 }
@@ -65,8 +67,9 @@ async function pushBatch(
   return response;
 }
 
-async function pullPage({ collection, backend, signal }: SyncContext): Promise<PullResponse> {
-  const response = await backend.pull(await collection.read(getSyncPosition), signal);
+async function pullPage({ collection, backend, rowLimit, signal }: SyncContext): Promise<PullResponse> {
+  const position = await collection.read(getSyncPosition);
+  const response = await backend.pull({ ...position, limit: rowLimit }, signal);
   await commitResponse(collection, response, async (transaction) => {
     for (const kind of rowKinds) {
       const rows = response.rows[kind]?.map((wireRow) => decodeWireRow(kind, wireRow));
@@ -80,11 +83,13 @@ async function pullPage({ collection, backend, signal }: SyncContext): Promise<P
 
 // A push reports whether anything is left to pull, so a device that was up to date needs one request.
 async function exchangeRows(context: SyncContext): Promise<void> {
-  const { collection, signal, onProgress } = context;
+  const { collection, rowLimit, signal, onProgress } = context;
   let remaining: number | null = null;
   let completedCount = 0;
   while (!signal?.aborted) {
-    const batch: PendingRow[] = remaining ? [] : await collection.read(readPendingBatch);
+    const batch: PendingRow[] = remaining
+      ? []
+      : await collection.read((reader) => readPendingBatch(reader, rowLimit));
     if (batch.length > 0) {
       ({ remaining } = await pushBatch(context, batch));
       completedCount += batch.length;

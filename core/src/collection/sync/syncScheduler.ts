@@ -1,5 +1,5 @@
 import { MINUTE_MS } from '../../schedule/studyDay';
-import type { SyncBackend } from '../../sync/protocol';
+import { MAX_BATCH_ROWS, type SyncBackend } from '../../sync/protocol';
 import type { Collection } from '../collection';
 import { runSync, type SyncProgress } from './runSync';
 
@@ -7,6 +7,8 @@ import { runSync, type SyncProgress } from './runSync';
 const EDIT_DELAY_MS = 2000;
 const MIN_BACKOFF_MS = 30_000;
 const MAX_BACKOFF_MS = 10 * MINUTE_MS;
+/** On a slow connection a full batch would exceed the request timeout on every retry. */
+const RETRY_BATCH_ROWS = 100;
 
 export type SyncStatus =
   | { state: 'idle' }
@@ -55,7 +57,8 @@ export function startSyncScheduler({ collection, backend, onStatus }: SchedulerO
     reportStatus({ state: 'syncing', progress: null });
     try {
       const onProgress = (progress: SyncProgress) => reportStatus({ state: 'syncing', progress });
-      await runSync({ collection, backend, signal, onProgress });
+      const rowLimit = failureCount === 0 ? MAX_BATCH_ROWS : RETRY_BATCH_ROWS;
+      await runSync({ collection, backend, rowLimit, signal, onProgress });
       failureCount = 0;
       reportStatus({ state: 'idle' });
     } catch (error) {
