@@ -19,6 +19,7 @@ import type { ModelConfig } from './lookup/model/modelConfig';
 import { registerRateLimit } from './rateLimit/rateLimit';
 import type { Stores } from './stores';
 import { syncRoutes } from './sync/routes';
+import { wordlistRoutes } from './wordlists/wordlistRoutes';
 
 /** A route that takes a larger body sets its own `bodyLimit`. */
 const DEFAULT_BODY_LIMIT_BYTES = 16 * 1024;
@@ -51,6 +52,7 @@ async function apiRoutes(api: FastifyInstance, services: ServerServices) {
   await api.register(accountRoutes, { accounts: stores.accounts, sessions, verifyIdToken });
   await api.register(syncRoutes, { store: stores.sync, getTime });
   await api.register(lookupRoutes, { lookups });
+  await api.register(wordlistRoutes, { directory: config.WORDLIST_DIR, dictionaries, lookups, model });
 }
 
 export async function createServer(services: ServerServices) {
@@ -60,6 +62,7 @@ export async function createServer(services: ServerServices) {
     bodyLimit: DEFAULT_BODY_LIMIT_BYTES,
     requestTimeout: REQUEST_TIMEOUT_MS,
     trustProxy: config.TRUST_PROXY,
+    frameworkErrors: handleError,
   });
   server.setErrorHandler(handleError);
   await registerSecurityHeaders(server, config);

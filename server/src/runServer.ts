@@ -9,6 +9,7 @@ import { scheduleMaintenance } from './maintenance';
 
 /** Longer than the 20 s that a lookup may take. */
 const SHUTDOWN_TIMEOUT_MS = 25_000;
+const IDLE_CHECK_INTERVAL_MS = 100;
 
 async function startListening(server: FastifyInstance, { HOST, PORT }: Config) {
   await server.listen({ host: HOST, port: PORT }).catch((error: NodeJS.ErrnoException) => {
@@ -34,6 +35,8 @@ export async function runServer(services: Pick<ServerServices, 'config' | 'store
 
   closeWithGrace({ delay: SHUTDOWN_TIMEOUT_MS, logger }, async ({ err }) => {
     if (err) logger.fatal({ err }, 'Uncaught error');
+    // `close` ends only the connections that are idle now; the others would stay open after their last reply.
+    setInterval(() => server.server.closeIdleConnections(), IDLE_CHECK_INTERVAL_MS);
     await server.close();
     await stores.close();
   });

@@ -1,4 +1,7 @@
-import { sessionSchema, guestSessionSchema } from '@flashcard/core/model/account';
+import { randomUUID } from 'node:crypto';
+import { guestSessionSchema, sessionSchema, type Session } from '@flashcard/core/model/account';
+import { createStamp } from '@flashcard/core/sync/stamp';
+import { encodeWireRow } from '@flashcard/core/sync/wireRow';
 import { configSchema } from '@flashcard/server/config';
 import { createServer, type ServerServices } from '@flashcard/server/createServer';
 import { createLogger } from '@flashcard/server/http/logging';
@@ -53,4 +56,21 @@ export async function signInUser(server: FastifyInstance, subject: string) {
     (await server.inject().post('/auth/google').body({ idToken: subject })).json(),
   );
   return { ...session, headers: createBearerHeaders(session.token) };
+}
+
+/** Gives a user one synced row. */
+export async function pushTag(server: FastifyInstance, { token }: Session, name: string) {
+  const stamp = createStamp(Date.now(), '00000000');
+  const wireRow = encodeWireRow({
+    kind: 'tag',
+    id: randomUUID(),
+    fields: { name, color: 'blue', restored: false },
+    stamps: { name: stamp, color: stamp, restored: stamp },
+    deletedStamps: null,
+  });
+  return server
+    .inject()
+    .post('/sync/push')
+    .headers(createBearerHeaders(token))
+    .body({ rows: { tag: [wireRow] } });
 }
