@@ -24,9 +24,10 @@ function getChoiceText(card: ChoiceCard, language: string): string | null {
   return sense.length > MAX_CHOICE_LENGTH ? `${truncateText(sense, MAX_CHOICE_LENGTH)}…` : sense;
 }
 
-/** Many imported lists have no part of speech but gloss their verbs as "to …". */
+/** Many imported lists give the part of speech only in the meaning: "vt. 放弃" or "to abandon". */
 function getMainWordClass({ pos, meaning }: ChoiceCard): string {
-  return getWordClasses(pos.slice(0, 1))[0] ?? pos[0] ?? (meaning.startsWith('to ') ? 'verb' : '');
+  const label = pos[0] ?? /^[a-z]{1,4}\./.exec(meaning)?.[0] ?? (meaning.startsWith('to ') ? 'verb' : '');
+  return getWordClasses([label])[0] ?? label;
 }
 
 function rankCandidates(card: PracticeCard, candidates: ChoiceCard[]): ChoiceCard[] {

@@ -92,6 +92,18 @@ describe('choice', () => {
     expect(await getSortedChoices()).toEqual(['drink', 'eat', 'look for', 'sleep']);
   });
 
+  test('reads the part of speech from the meaning when the card has none', async () => {
+    await addCardsWithMeanings(['n. table', 'vt. eat', 'n. lamp', 'vi. sleep', 'adj. red', 'v. drink'], {
+      pos: [],
+    });
+    expect(await getSortedChoices({ pos: [], meaning: 'vt. look for' })).toEqual([
+      'v. drink',
+      'vi. sleep',
+      'vt. eat',
+      'vt. look for',
+    ]);
+  });
+
   test('never offers the meaning of a synonym', async () => {
     await addCardsWithMeanings(['eat', 'drink']);
     await addCardsWithMeanings(['hunt'], { synonyms: ['seek'] });
