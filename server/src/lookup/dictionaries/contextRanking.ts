@@ -1,0 +1,73 @@
+import { stemmer } from 'stemmer';
+import { sortByScore } from './dictionary';
+import { isFunctionWord } from './english/supplement';
+import { subjectKeywords } from './subjectKeywords';
+import type { DictionaryRequest } from './types';
+
+/** Words that definitions of any sense are full of. */
+const GENERIC_WORDS = new Set(
+  'make made get got take go put use used using usually especially person thing act sth sb etc'.split(' '),
+);
+
+/** The English text that describes one sense. */
+export interface SenseText {
+  definition: string;
+  subjects: string[];
+  /** Weaker evidence, such as examples and neighbouring concepts. */
+  related?: string;
+}
+
+export function listContentStems(text: string): Set<string> {
+  const words = text.toLowerCase().match(/[a-z]{2,}/g) ?? [];
+  return new Set(words.filter((word) => !isFunctionWord(word) && !GENERIC_WORDS.has(word)).map(stemmer));
+}
+
+export function countSharedStems(stems: Set<string>, otherStems: Set<string>): number {
+  return [...stems].filter((stem) => otherStems.has(stem)).length;
+}
+
+export function hasContext({ glossHint, subject, sentence }: DictionaryRequest): boolean {
+  return Boolean(glossHint || subject || sentence);
+}
+
+function expandSubject(subject: string): { names: Set<string>; keywords: Set<string> } {
+  const words = subject.toLowerCase().split(/[^a-z]+/);
+  const rows = subjectKeywords.filter(([names]) => names.split(' ').some((name) => words.includes(name)));
+  return {
+    names: listContentStems([subject, ...rows.map(([names]) => names)].join(' ')),
+    keywords: listContentStems([subject, ...rows.flat()].join(' ')),
+  };
+}
+
+/** Returns a function that scores the fit of a sense to the request's hint, subject and sentence. */
+export function createContextScorer(request: DictionaryRequest): (text: SenseText) => number {
+  const hint = listContentStems(request.glossHint ?? '');
+  const subject = expandSubject(request.subject ?? '');
+  const sentence = listContentStems(request.sentence ?? '');
+  for (const stem of listContentStems(request.query)) sentence.delete(stem);
+
+  return (text) => {
+    const definition = listContentStems(text.definition);
+    const related = listContentStems(text.related ?? '');
+    const measureOverlap = (stems: Set<string>) =>
+      countSharedStems(stems, definition) + countSharedStems(stems, related) / 2;
+    const hasSubjectLabel = countSharedStems(subject.names, listContentStems(text.subjects.join(' '))) > 0;
+    return (
+      (30 * countSharedStems(hint, definition) + 6 * countSharedStems(hint, related)) /
+        Math.max(hint.size, 1) +
+      (hasSubjectLabel ? 7 : Math.min(3.5 * measureOverlap(subject.keywords), 6)) +
+      3 * measureOverlap(sentence)
+    );
+  };
+}
+
+/** Reorders `senses`, given best first, by the request's context. An earlier sense needs less evidence. */
+export function rankByContext<Sense>(
+  senses: Sense[],
+  request: DictionaryRequest,
+  getText: (sense: Sense) => SenseText,
+): Sense[] {
+  if (senses.length < 2 || !hasContext(request)) return senses;
+  const scoreContext = createContextScorer(request);
+  return sortByScore(senses, (sense, index) => scoreContext(getText(sense)) - Math.log(index + 1));
+}

@@ -1,0 +1,1 @@
+export const everydaySenses = new Map<string, string[]>();

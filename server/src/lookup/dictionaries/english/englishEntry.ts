@@ -1,0 +1,104 @@
+import { bundledCredits } from '../credits';
+import { listDistinct, prefixLabels, type DictionaryEntry, type EntryRequest } from '../dictionary';
+import type { DictionaryRequest } from '../types';
+import type { EnglishData } from './englishData';
+import { collectExamples } from './examples';
+import { getFrequencyBand } from './frequency';
+import { findLemmas, matchHeadword, toEnglishKey } from './headwords';
+import { formatIrregularForms } from './irregularForms';
+import { findInflections } from './morphology';
+import { findPatterns } from './patterns';
+import { findPronunciation } from './pronunciation';
+import { collectAntonyms, collectSynonyms, findVariantSpellings } from './relatedWords';
+import { listSenses, type EnglishSense } from './senses';
+import { rankSenses, selectSenses } from './senseSelection';
+import { isFunctionWord } from './supplement';
+import { formatQuotes } from './synset';
+
+/** Further clauses of a definition are dropped once it has this length. */
+const SUFFICIENT_GLOSS_LENGTH = 70;
+
+export interface EnglishEntry extends DictionaryEntry {
+  /** What to look up in a bilingual dictionary: "see" and "saw" for "saw". */
+  translationQueries: Pick<EntryRequest, 'query' | 'englishSense'>[];
+}
+
+function shortenGloss(gloss: string): string {
+  const clauseEnd = [...gloss.matchAll(/;(?![^(]*\))/g)].find(
+    ({ index }) => index >= SUFFICIENT_GLOSS_LENGTH,
+  );
+  return formatQuotes(gloss.slice(0, clauseEnd?.index)).replace(/[;:, ]+$/, '');
+}
+
+function formatMeaning(sense: EnglishSense, headword: string, showsPos: boolean): string {
+  const { pos, spelling, labels, gloss } = sense;
+  const [, statedLabel = '', definition = gloss] = /^\(([^()]*)\) (.+)/.exec(gloss) ?? [];
+  const registers = labels.registers.filter((register) => !gloss.includes(register));
+  return prefixLabels(
+    [showsPos ? pos : '', spelling === headword ? '' : spelling, ...registers, formatQuotes(statedLabel)],
+    shortenGloss(definition),
+  );
+}
+
+function listTranslationQueries(
+  senses: EnglishSense[],
+  headword: string,
+): EnglishEntry['translationQueries'] {
+  return senses
+    .filter((sense) => sense === senses.find(({ inflectedLemma }) => inflectedLemma === sense.inflectedLemma))
+    .map(({ inflectedLemma, pos, gloss, synset }) => ({
+      query: inflectedLemma ?? headword,
+      englishSense: { pos, gloss, synonyms: synset?.words ?? [] },
+    }));
+}
+
+export function findEnglishEntry(data: EnglishData, request: DictionaryRequest): EnglishEntry | null {
+  const { wordnet } = data;
+  const key = toEnglishKey(request.query);
+  const match = matchHeadword(wordnet, key);
+  if (!match) return null;
+  const { lemma } = match;
+  const inflections = match.pos || isFunctionWord(lemma) ? [] : findInflections(wordnet, lemma);
+  const rankedSenses = rankSenses(wordnet, listSenses(wordnet, lemma, inflections), match, request);
+  const senses = selectSenses(rankedSenses, request.query);
+  const [firstSense] = senses;
+  if (!firstSense) return null;
+
+  const headword = firstSense.spelling;
+  const pos = listDistinct(senses.map((sense) => sense.pos));
+  const variants = findVariantSpellings(firstSense);
+  const phonetic =
+    [lemma, ...variants].map((spelling) => findPronunciation(data, spelling, firstSense.pos)).find(Boolean) ??
+    '';
+  const frequency = getFrequencyBand(data.frequencies, firstSense.inflectedLemma ?? headword);
+  return {
+    headword,
+    phonetic,
+    pos,
+    meanings: senses.map((sense) => formatMeaning(sense, headword, pos.length > 1)),
+    grammar: formatIrregularForms(
+      data,
+      lemma,
+      senses.filter((sense) => !sense.inflectedLemma).map((sense) => sense.pos),
+    ),
+    synonyms: collectSynonyms(data, senses),
+    antonyms: collectAntonyms(data, senses),
+    examples: collectExamples(wordnet, senses).map((src) => ({ src, tgt: '' })),
+    senses: [...senses, ...rankedSenses.filter((sense) => !senses.includes(sense))],
+    usageFacts: {
+      frequency,
+      ...firstSense.labels,
+      patterns: findPatterns(firstSense),
+      measureWords: [],
+      variants,
+    },
+    otherLemmas: findLemmas(wordnet, match.pos ? key : lemma).filter((other) => other !== lemma),
+    credits: [
+      ...(senses.some((sense) => !sense.example) ? [bundledCredits.wordnet] : []),
+      ...(senses.some((sense) => sense.example) ? [bundledCredits.supplement] : []),
+      ...(phonetic ? [bundledCredits.cmu] : []),
+      ...(frequency ? [bundledCredits.subtlex] : []),
+    ],
+    translationQueries: listTranslationQueries(senses, headword),
+  };
+}

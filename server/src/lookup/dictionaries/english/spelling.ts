@@ -1,0 +1,87 @@
+import { groupBy } from '@flashcard/core/model/arrays';
+import { distance } from 'fastest-levenshtein';
+import { listDistinct, sortByScore } from '../dictionary';
+import { createLazyLoader, visitInBatches } from '../loading';
+import { loadEnglishData } from './englishData';
+import { findLemmas, matchHeadword, toEnglishKey } from './headwords';
+import { containsProfanity } from './profanity';
+import { isFunctionWord } from './supplement';
+
+const MAX_PHRASE_WORD_COUNT = 4;
+/** Candidates that score this far below the best one are noise. */
+const MAX_SCORE_GAP = 1;
+
+/** One bit for each letter that `word` contains. */
+function createLetterMask(word: string): number {
+  let mask = 0;
+  for (let index = 0; index < word.length; index++) mask |= 1 << word.charCodeAt(index);
+  return mask;
+}
+
+function countBits(mask: number): number {
+  let bitCount = 0;
+  for (let rest = mask; rest !== 0; rest &= rest - 1) bitCount++;
+  return bitCount;
+}
+
+const loadFormsByLength = createLazyLoader(async () => {
+  const { formCounts, scowlSizes } = (await loadEnglishData()).frequencies;
+  const forms: { form: string; letterMask: number }[] = [];
+  const addForm = (form: string) => forms.push({ form, letterMask: createLetterMask(form) });
+  await visitInBatches(formCounts.keys(), addForm);
+  await visitInBatches(scowlSizes.keys(), (form) => formCounts.has(form) || addForm(form));
+  return groupBy(forms, ({ form }) => form.length);
+});
+
+/** Equal for words that differ only in vowels, doubled letters or letters that sound alike. */
+function toSoundKey(word: string): string {
+  return word
+    .replaceAll('ph', 'f')
+    .replace(/c(?=[eiy])|z/g, 's')
+    .replace(/[cq]/g, 'k')
+    .replace(/[aeiouy]+/g, 'a')
+    .replace(/(.)\1/g, '$1');
+}
+
+/** The edit distance, reduced for the slips that people make most. */
+function measureSpellingCost(word: string, candidate: string): number {
+  const isTransposition = [...word].sort().join('') === [...candidate].sort().join('');
+  const isDoubling = word.replace(/(.)\1/g, '$1') === candidate.replace(/(.)\1/g, '$1');
+  const editCost = isTransposition || isDoubling ? 0.7 : distance(word, candidate);
+  return editCost - (toSoundKey(word) === toSoundKey(candidate) ? 0.6 : word[0] === candidate[0] ? 0 : -0.5);
+}
+
+async function correctWord(word: string): Promise<string[]> {
+  const { wordnet, frequencies } = await loadEnglishData();
+  const formsByLength = await loadFormsByLength();
+  const maxDistance = word.length < 9 ? 2 : 3;
+  const wordMask = createLetterMask(word);
+  const candidates: { form: string; score: number }[] = [];
+  for (let length = word.length - 2; length <= word.length + 2; length++)
+    for (const { form, letterMask } of formsByLength.get(length) ?? []) {
+      // Comparing the letter sets first spares nearly all of the distance computations.
+      if (countBits(wordMask ^ letterMask) > 3 || distance(word, form) > maxDistance) continue;
+      if (findLemmas(wordnet, form).length === 0 || containsProfanity(form)) continue;
+      const commonness = Math.log10(frequencies.formCounts.get(form) ?? 1) / 4;
+      candidates.push({ form, score: commonness - measureSpellingCost(word, form) });
+    }
+  const ranked = sortByScore(candidates, ({ score }) => score);
+  const minScore = (ranked[0]?.score ?? 0) - MAX_SCORE_GAP;
+  return ranked.filter(({ score }) => score >= minScore).map(({ form }) => form);
+}
+
+/** Corrections of a word or phrase, best first. A phrase without any gets its own content words. */
+export async function suggestEnglishHeadwords(query: string): Promise<string[]> {
+  const { wordnet } = await loadEnglishData();
+  const words: string[] = toEnglishKey(query).match(/[a-z][a-z']*/g) ?? [];
+  const unknownWord = words.find((word) => findLemmas(wordnet, word).length === 0);
+  const corrections =
+    unknownWord && words.length <= MAX_PHRASE_WORD_COUNT ? await correctWord(unknownWord) : [];
+  const phrases = corrections
+    .map((correction) => words.map((word) => (word === unknownWord ? correction : word)).join(' '))
+    .filter((phrase) => matchHeadword(wordnet, phrase));
+  if (phrases.length > 0) return phrases;
+  return listDistinct(
+    words.filter((word) => !isFunctionWord(word)).map((word) => findLemmas(wordnet, word)[0]),
+  );
+}

@@ -1,0 +1,77 @@
+import type { Example } from '@flashcard/core/model/primitives';
+import { collapseWhitespace } from '@flashcard/core/model/text';
+import { listDistinct, type SenseLabels } from '../dictionary';
+import { translateLabels, translatePosTags } from './freedictLabels';
+
+const MAX_EQUIVALENT_COUNT = 4;
+const PLACEHOLDER_PATTERN = /^(?:(?:etw\.|jd[mns]?\.|sich)[/ ])+|[/ ](?:sb|sth)\./g;
+const ANNOTATION_LINE_PATTERN = /^\s+(?:"|Note:|Synonyms?:|see:|See also)/;
+const VOWELS = 'aeiouyæøœɐɑɒɔəɛɜɪʊʌʏː\u0303';
+/** The consonants that open a syllable: all those of a word's start, else one, or a usual cluster. */
+const STRESSED_ONSET_PATTERN = new RegExp(
+  `((?<=^| )[^${VOWELS} ˈˌ]+|(?:ʃ?[pt][rɾ]|[bdkɡfβðɣ][rɾ]|[pbkɡfβɣ]l|ʃ[ptlmnvr]|t[sʃ]|pf|[^${VOWELS} ˈˌŋ])[jw]?)([ˈˌ])(?=[${VOWELS}])`,
+  'g',
+);
+
+export interface FreeDictArticle extends SenseLabels {
+  /** Without placeholder objects: "verstehen" for "etw. verstehen". */
+  headword: string;
+  isReflexive: boolean;
+  phonetic: string;
+  /** The grammar tags of the headword, such as "neut", "n" and "sg". */
+  tags: string[];
+  pos: string;
+  glosses: string[];
+  examples: Example[];
+  synonyms: string[];
+  /** Inflected forms and related phrases. */
+  references: string[];
+}
+
+function listCaptures(text: string, pattern: RegExp): string[] {
+  return [...text.matchAll(pattern)].map(([, capture = '']) => capture);
+}
+
+function listTags(line: string): string[] {
+  return listCaptures(line, /<([^>]*)>/g).flatMap((tags) => tags.split(', '));
+}
+
+/** Many transcriptions put the stress mark before the vowel, and have "??" for some sounds. */
+function formatPhonetic(transcription: string | undefined): string {
+  return !transcription || /[?(]/.test(transcription)
+    ? ''
+    : `/${transcription.replace(STRESSED_ONSET_PATTERN, '$2$1')}/`;
+}
+
+function formatGloss(line: string): string {
+  const equivalents = line
+    .replace(/^\d+\. /, '')
+    .replace(/ <(masc|fem|neut)>/g, (_, gender: string) => ` (${gender[0]}.)`)
+    .replace(/<[^>]*>|\[[^\]]*\]| \/[^/]*[ˈˌ][^/]*\//g, ' ')
+    .split(/ *, /)
+    .map(collapseWhitespace);
+  return listDistinct(equivalents).slice(0, MAX_EQUIVALENT_COUNT).join(', ');
+}
+
+/** Parses "headword /IPA/ <tags>", followed by lines of glosses, examples and cross-references. */
+export function parseFreeDictArticle(text: string): FreeDictArticle {
+  const [headLine = '', ...lines] = text.split('\n');
+  const fullHeadword = headLine.replace(/ [/<].*/, '').trim();
+  const headword = fullHeadword.replace(PLACEHOLDER_PATTERN, '');
+  const glossLines = lines.filter((line) => line.trim() && !ANNOTATION_LINE_PATTERN.test(line));
+  const listLinks = (linePattern: RegExp) =>
+    listCaptures(lines.find((line) => linePattern.test(line)) ?? '', /\{([^}]*)\}/g);
+  const tags = listTags(headLine);
+  return {
+    headword,
+    isReflexive: fullHeadword.startsWith('sich '),
+    phonetic: headword === fullHeadword ? formatPhonetic(/ \/([^/]+)\//.exec(headLine)?.[1]) : '',
+    tags,
+    pos: translatePosTags([...tags, ...glossLines.flatMap(listTags)])[0] ?? '',
+    glosses: listDistinct(glossLines.map(formatGloss)),
+    examples: [...text.matchAll(/^ +"(.+)" +- (.+)$/gm)].map(([, src = '', tgt = '']) => ({ src, tgt })),
+    synonyms: listLinks(/^\s+Synonyms?:/).map((synonym) => synonym.replace(PLACEHOLDER_PATTERN, '')),
+    references: listLinks(/^\s+see:/),
+    ...translateLabels(listCaptures(glossLines[0] ?? '', /\[([^\]]*)\]/g)),
+  };
+}
