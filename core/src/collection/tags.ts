@@ -106,3 +106,21 @@ export async function mergeTags(transaction: Transaction, sourceId: string, targ
   );
   await deleteTag(transaction, sourceId);
 }
+
+/** Adds or removes each of `tagNames` on each card. */
+export async function setCardsTagged(
+  transaction: Transaction,
+  cardIds: readonly string[],
+  tagNames: readonly string[],
+  isTagged: boolean,
+): Promise<void> {
+  const keys = new Set(tagNames.map(toTermKey));
+  const tagIds = isTagged
+    ? await ensureTags(transaction, tagNames)
+    : (await listTags(transaction)).filter((tag) => keys.has(toTermKey(tag.name))).map((tag) => tag.id);
+  await setTagLinks(
+    transaction,
+    tagIds.flatMap((tagId) => cardIds.map((cardId) => ({ cardId, tagId }))),
+    isTagged,
+  );
+}

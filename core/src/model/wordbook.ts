@@ -11,6 +11,8 @@ export const examPlanSchema = z.object({
   startDay: z.int32(),
   examDay: z.int32(),
   minutesPerDay: z.int().min(limits.minPlanMinutes).max(limits.maxPlanMinutes),
+  /** Set only with the learner's consent: until the exam, this wordbook is outside the daily limits. */
+  isExemptFromLimits: z.boolean(),
 });
 export type ExamPlan = z.infer<typeof examPlanSchema>;
 

@@ -1,5 +1,6 @@
 import { dequal } from 'dequal/lite';
 import type { Moment } from '../../schedule/studyDay';
+import { createFieldStamp } from '../../sync/conflicts';
 import { isDeleted, markDeleted } from '../../sync/merge';
 import type { DeletableKind, Fields, Row, RowKind } from '../../sync/row';
 import { createStamp, getHighestStamp, type Stamp } from '../../sync/stamp';
@@ -115,7 +116,9 @@ export class Transaction implements Reader {
 
   private stampFields(row: Row, values: Record<string, unknown>): Row {
     const stamp = this.createStampAfter(getHighestStamp(row));
-    const stamps = Object.fromEntries(Object.keys(values).map((field) => [field, stamp]));
+    const stamps = Object.fromEntries(
+      Object.keys(values).map((field) => [field, createFieldStamp(row, field, stamp)]),
+    );
     return { ...row, fields: { ...row.fields, ...values }, stamps: { ...row.stamps, ...stamps } };
   }
 

@@ -5,6 +5,8 @@ export const lookupSchema = `
   );
   CREATE INDEX lookups_by_time ON lookups (looked_up_at);
 
-  -- Cards queued for the model. requested is 1 if the learner asked, 0 for background completion.
-  CREATE TABLE card_completions (card_id TEXT PRIMARY KEY, requested INTEGER NOT NULL, replaceable TEXT NOT NULL) WITHOUT ROWID;
+  -- Cards waiting to be completed by a lookup. A null request is built from the card.
+  CREATE TABLE card_completions (
+    card_id TEXT PRIMARY KEY NOT NULL, mode TEXT NOT NULL, is_background INTEGER NOT NULL, request TEXT
+  );
 `;
