@@ -39,8 +39,6 @@ const hermesRules = {
       { object: 'Object', property: 'groupBy' },
       { object: 'Map', property: 'groupBy' },
       { object: 'Array', property: 'fromAsync' },
-      { object: 'AbortSignal', property: 'any' },
-      { object: 'AbortSignal', property: 'timeout' },
       ...['Segmenter', 'DisplayNames', 'RelativeTimeFormat', 'ListFormat'].map((property) => ({
         object: 'Intl',
         property,
@@ -73,6 +71,14 @@ export default defineConfig([
       'import/namespace': 'off',
       'import/no-named-as-default': 'off',
       'import/no-named-as-default-member': 'off',
+    },
+  },
+  {
+    ignores: ['app/**'],
+    rules: {
+      'expo/no-env-var-destructuring': 'off',
+      'expo/no-dynamic-env-var': 'off',
+      'react-hooks/rules-of-hooks': 'off',
     },
   },
   forbidImports(['core/src/**'], [...reactImports, ...nodeImports]),

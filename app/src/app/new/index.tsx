@@ -1,0 +1,1 @@
+export { NewWordbookScreen as default } from '../../features/wordbook/NewWordbookScreen';

@@ -1,0 +1,1 @@
+export { WordbookScreen as default } from '../../../features/wordbook/WordbookScreen';

@@ -1,0 +1,27 @@
+import { DarkTheme, DefaultTheme, LocaleProvider, Stack, ThemeProvider } from 'expo-router';
+import { usePreferences } from '../../services/appServices';
+import { useTheme } from '../../ui/theme';
+import { OnboardingScreen } from '../onboarding/OnboardingScreen';
+import { ProfileGate } from '../profile/ProfileGate';
+import { useProfileMaintenance } from './useProfileMaintenance';
+
+function RootNavigator() {
+  const [{ hasOnboarded }] = usePreferences();
+  useProfileMaintenance();
+  // Onboarding is not a route, so a link that started the app is still followed afterwards.
+  return hasOnboarded ? <Stack screenOptions={{ headerShown: false }} /> : <OnboardingScreen />;
+}
+
+export function RootLayout() {
+  const { isDark, isRightToLeft, colors } = useTheme();
+  const baseTheme = isDark ? DarkTheme : DefaultTheme;
+  return (
+    <ThemeProvider value={{ ...baseTheme, colors: { ...baseTheme.colors, background: colors.page } }}>
+      <LocaleProvider direction={isRightToLeft ? 'rtl' : 'ltr'}>
+        <ProfileGate>
+          <RootNavigator />
+        </ProfileGate>
+      </LocaleProvider>
+    </ThemeProvider>
+  );
+}

@@ -1,0 +1,52 @@
+import { purgeEarlierVersions } from '@flashcard/core/collection/sync/earlierVersions';
+import { purgeTrash } from '@flashcard/core/collection/trash';
+import { getStudyDay, systemTimeZone } from '@flashcard/core/schedule/studyDay';
+import { useEffect } from 'react';
+import { AppState } from 'react-native';
+import { usePreferences } from '../../services/appServices';
+import { useProfile, useSettings } from '../profile/profileContext';
+
+const DAY_CHECK_INTERVAL_MS = 10_000;
+
+function getToday(): number {
+  return getStudyDay({ time: Date.now(), zone: systemTimeZone });
+}
+
+/** Work that follows from time passing or settings changing, whichever screen is open. */
+export function useProfileMaintenance(): void {
+  const [{ hasOnboarded }, updatePreferences] = usePreferences();
+  const { collection, queryClient } = useProfile();
+  const { nativeLang } = useSettings();
+
+  useEffect(() => {
+    if (hasOnboarded) updatePreferences({ interfaceLang: nativeLang });
+  }, [hasOnboarded, nativeLang, updatePreferences]);
+
+  useEffect(() => {
+    let knownDay = getToday();
+    const refreshQueries = () =>
+      void queryClient.invalidateQueries({ predicate: (query) => query.meta !== undefined });
+    const purgeExpiredRows = () =>
+      void collection.write(async (transaction) => {
+        await purgeTrash(transaction);
+        await purgeEarlierVersions(transaction);
+      });
+
+    // Polling, unlike a timer set for 04:00, also notices a changed clock or time zone.
+    const timer = setInterval(() => {
+      if (getToday() === knownDay) return;
+      knownDay = getToday();
+      refreshQueries();
+      purgeExpiredRows();
+    }, DAY_CHECK_INTERVAL_MS);
+    const subscription = AppState.addEventListener(
+      'change',
+      (state) => state === 'active' && refreshQueries(),
+    );
+    purgeExpiredRows();
+    return () => {
+      clearInterval(timer);
+      subscription.remove();
+    };
+  }, [collection, queryClient]);
+}

@@ -1,0 +1,41 @@
+import { createIdSource } from '@flashcard/core/collection/storage/idSource';
+import { findLanguage } from '@flashcard/core/model/languages';
+import { getRandomValues } from 'expo-crypto';
+import { getLocales } from 'expo-localization';
+import { createApiClient } from '../services/apiClient';
+import type { AppServices } from '../services/appServices';
+import { createHttpClient } from '../services/httpClient';
+import { createPreferences } from '../services/preferences';
+import { createSessionState } from '../services/sessionState';
+import { createHttpTranslator } from '../services/translator';
+import { getApiUrl } from './apiUrl';
+import { applyAppearance } from './appearance';
+import { databases } from './databases';
+import { playHaptic } from './haptics';
+import { deviceStorage, secureStorage } from './keyValueStores';
+import { createNetworkState } from './network';
+import { takeSharedText } from './sharedText';
+import { speech } from './speech';
+import { ToastHost } from './ToastHost';
+
+/** The real adapters. The entry point adds the `AuthProvider`. */
+export function createDeviceServices(): Omit<AppServices, 'authProvider'> {
+  const sessionState = createSessionState(secureStorage);
+  const api = createApiClient(createHttpClient(getApiUrl()), sessionState);
+  const deviceLang = findLanguage(getLocales()[0].languageTag)?.tag ?? 'en';
+  return {
+    api,
+    translator: createHttpTranslator(api),
+    databases,
+    createId: createIdSource(getRandomValues),
+    deviceStorage,
+    speech,
+    takeSharedText,
+    playHaptic,
+    applyAppearance,
+    sessionState,
+    preferences: createPreferences(deviceStorage, deviceLang),
+    network: createNetworkState(),
+    ToastHost,
+  };
+}

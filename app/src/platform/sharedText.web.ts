@@ -1,0 +1,4 @@
+/** A browser delivers shared text in the URL instead. */
+export function takeSharedText(): string {
+  return '';
+}
