@@ -5,9 +5,9 @@ import { encodeWireRow, groupWireRows } from '@flashcard/core/sync/wireRow';
 import { planPush, type SequencedRow } from '@flashcard/server/sync/planPush';
 import { getPurgeTime } from '@flashcard/server/sync/retention';
 import {
-  assertPositionKnown,
   createCursor,
   emptyHead,
+  isPositionKnown,
   type Head,
   type SyncStore,
 } from '@flashcard/server/sync/syncStore';
@@ -34,16 +34,16 @@ function selectPage({ records }: UserData, { since, limit }: PullRequest) {
 export function createMemorySyncStore(
   users = new Map<string, UserData>(),
 ): SyncStore & { deleteSyncRows(userId: string): void } {
-  function getUserData(userId: string, position: SyncPosition): UserData {
+  function findUserData(userId: string, position: SyncPosition): UserData | null {
     const user: UserData = users.get(userId) ?? { head: emptyHead, marks: new Set(), records: new Map() };
     users.set(userId, user);
-    assertPositionKnown(position, user.head, user.marks.has(position.mark));
-    return user;
+    return isPositionKnown(position, user.head, user.marks.has(position.mark)) ? user : null;
   }
 
   return {
     async pushRows(userId, position, pushedRows, time) {
-      const user = getUserData(userId, position);
+      const user = findUserData(userId, position);
+      if (!user) return null;
       const storedRows = pushedRows.flatMap((row) => user.records.get(getRowKey(row))?.row ?? []);
       const plan = planPush({ head: user.head, since: position.since, pushedRows, storedRows });
       for (const { row, seq } of plan.changedRows) {
@@ -55,7 +55,8 @@ export function createMemorySyncStore(
     },
 
     async pullRows(userId, request) {
-      const user = getUserData(userId, request);
+      const user = findUserData(userId, request);
+      if (!user) return null;
       const page = selectPage(user, request);
       return { ...createCursor(user.head, page.at(-1)?.seq ?? user.head.seq), rows: groupWireRows(page) };
     },

@@ -4,7 +4,7 @@ import type { WireRow, WireRows } from '@flashcard/core/sync/wireRow';
 import { sql, type RawBuilder } from 'kysely';
 import type { Database } from '../database/database';
 import { buildWireRowExpression, getTable } from './rowSql';
-import { assertPositionKnown, createCursor, emptyHead, type Cursor, type Head } from './syncStore';
+import { createCursor, emptyHead, isPositionKnown, type Head, type Page } from './syncStore';
 
 type PageRecord = Record<RowKind, WireRow[] | null> & {
   head: Head | null;
@@ -51,11 +51,11 @@ export async function pullRows(
   database: Database,
   userId: string,
   request: PullRequest,
-): Promise<Cursor & { rows: WireRows }> {
+): Promise<Page | null> {
   const [page] = (await buildPageQuery(userId, request).execute(database)).rows;
   if (!page) throw new Error('The page query returned no row');
   const head = page.head ?? emptyHead;
-  assertPositionKnown(request, head, page.isMarkRecorded);
+  if (!isPositionKnown(request, head, page.isMarkRecorded)) return null;
   const rows: WireRows = {};
   for (const kind of rowKinds) {
     if (page[kind]) rows[kind] = page[kind];

@@ -7,23 +7,22 @@ import { lockUserAgainstDeletion } from '../accounts/lockUser';
 import type { Database } from '../database/database';
 import { planPush } from './planPush';
 import { buildWireRowExpression, getIdType, getTable } from './rowSql';
-import { assertPositionKnown, emptyHead, type Cursor, type Head } from './syncStore';
+import { emptyHead, isPositionKnown, type Cursor, type Head } from './syncStore';
 import { writeRows } from './writeRows';
 
 /**
  * Serializes a user's pushes until commit, so that sequence numbers become visible in order. Those of a
  * PostgreSQL sequence do not, and a pull would skip rows.
  */
-async function lockHead(transaction: Database, userId: string, position: SyncPosition): Promise<Head> {
+async function lockHead(transaction: Database, userId: string, deviceMark: string) {
   const { rows } = await sql<Head & { isMarkRecorded: boolean }>`
     INSERT INTO sync_heads (user_id, seq, mark) VALUES (${userId}, ${emptyHead.seq}, ${emptyHead.mark})
     ON CONFLICT (user_id) DO UPDATE SET seq = sync_heads.seq
     RETURNING seq::float8, mark,
-      EXISTS (SELECT FROM sync_marks WHERE user_id = ${userId} AND mark = ${position.mark}) AS "isMarkRecorded"
+      EXISTS (SELECT FROM sync_marks WHERE user_id = ${userId} AND mark = ${deviceMark}) AS "isMarkRecorded"
   `.execute(transaction);
   const [head] = rows;
   if (!head) throw new Error('The upsert into sync_heads returned no row');
-  assertPositionKnown(position, head, head.isMarkRecorded);
   return head;
 }
 
@@ -56,10 +55,11 @@ export function pushRows(
   position: SyncPosition,
   pushedRows: Row[],
   time: number,
-): Promise<Cursor> {
+): Promise<Cursor | null> {
   return database.transaction().execute(async (transaction) => {
     await lockUserAgainstDeletion(transaction, userId);
-    const head = await lockHead(transaction, userId, position);
+    const head = await lockHead(transaction, userId, position.mark);
+    if (!isPositionKnown(position, head, head.isMarkRecorded)) return null;
     const storedRows = await readStoredRows(transaction, userId, pushedRows);
     const { changedRows, nextHead, cursor } = planPush({
       head,

@@ -2,7 +2,6 @@ import { sumBy } from '@flashcard/core/model/arrays';
 import {
   initialPosition,
   MAX_BATCH_ROWS,
-  UnknownMarkError,
   type PullResponse,
   type PushResponse,
 } from '@flashcard/core/sync/protocol';
@@ -44,6 +43,10 @@ const pushRequestSchema = positionSchema.extend({
     ),
 });
 
+function createUnknownMarkError(): HttpError {
+  return new HttpError(409, 'unknownMark', 'since or mark is not in the history of this account');
+}
+
 interface SyncRouteOptions {
   store: SyncStore;
   getTime: () => number;
@@ -52,20 +55,17 @@ interface SyncRouteOptions {
 export async function syncRoutes(server: FastifyInstance, { store, getTime }: SyncRouteOptions) {
   server.addHook('onRequest', server.requireUser);
 
-  // An error thrown here goes to the parent error handler.
-  server.setErrorHandler((error) => {
-    throw error instanceof UnknownMarkError ? new HttpError(409, 'unknownMark', error.message) : error;
-  });
-
   server.post('/sync/push', { bodyLimit: PUSH_BODY_LIMIT_BYTES }, async (request): Promise<PushResponse> => {
     const { rows: wireRows, ...position } = pushRequestSchema.parse(request.body);
     const { rows, rejected } = validateRows(wireRows);
     const cursor = await store.pushRows(request.caller.id, position, rows, getTime());
+    if (!cursor) throw createUnknownMarkError();
     return { ...cursor, rejected, serverTime: getTime() };
   });
 
   server.get('/sync/pull', async (request): Promise<PullResponse> => {
     const page = await store.pullRows(request.caller.id, pullRequestSchema.parse(request.query));
+    if (!page) throw createUnknownMarkError();
     return { ...page, serverTime: getTime() };
   });
 }

@@ -1,9 +1,4 @@
-import {
-  UnknownMarkError,
-  type PullRequest,
-  type SyncPosition,
-  type SyncResponse,
-} from '@flashcard/core/sync/protocol';
+import type { PullRequest, SyncPosition, SyncResponse } from '@flashcard/core/sync/protocol';
 import type { Row } from '@flashcard/core/sync/row';
 import type { WireRows } from '@flashcard/core/sync/wireRow';
 
@@ -16,22 +11,22 @@ export interface Head {
 export const emptyHead: Head = { seq: 0, mark: '' };
 
 export type Cursor = Pick<SyncResponse, 'next' | 'remaining'>;
+export type Page = Cursor & { rows: WireRows };
 
 export function createCursor(head: Head, since: number): Cursor {
   return { next: { since, mark: head.mark }, remaining: head.seq - since };
 }
 
-export function assertPositionKnown(position: SyncPosition, head: Head, isMarkRecorded: boolean): void {
-  const isMarkKnown = isMarkRecorded || position.mark === emptyHead.mark;
-  if (!isMarkKnown || position.since > head.seq) throw new UnknownMarkError();
+export function isPositionKnown(position: SyncPosition, head: Head, isMarkRecorded: boolean): boolean {
+  return (isMarkRecorded || position.mark === emptyHead.mark) && position.since <= head.seq;
 }
 
-/** `pushRows` and `pullRows` reject with `UnknownMarkError` if the position is not in the user's history. */
+/** `pushRows` and `pullRows` return null if the position is not in the user's history. */
 export interface SyncStore {
   /** Merges `rows`, which are valid and have distinct ids, in one durable transaction. */
-  pushRows(userId: string, position: SyncPosition, rows: Row[], time: number): Promise<Cursor>;
+  pushRows(userId: string, position: SyncPosition, rows: Row[], time: number): Promise<Cursor | null>;
   /** Reads the next page of changed rows and the head from one snapshot. */
-  pullRows(userId: string, request: PullRequest): Promise<Cursor & { rows: WireRows }>;
+  pullRows(userId: string, request: PullRequest): Promise<Page | null>;
   /** Reduces to tombstones the rows whose deletion was pushed more than 30 days before `time`. */
   purgeDeletedRows(time: number): Promise<void>;
 }

@@ -5,12 +5,12 @@ import { getRowsById, insertRows, updateRows, type RowChange } from '../storage/
 import type { Transaction } from '../storage/transaction';
 import { saveEarlierVersions } from './earlierVersions';
 
-/** A merged row is pending unless `source` is the server and the server holds all of it. */
+/** A changed row is pending unless `source` is the server and the server holds all of it. */
 export async function mergeIncomingRows(
   transaction: Transaction,
   kind: RowKind,
   incomingRows: Row[],
-  source: 'server' | 'guest',
+  source: 'server' | 'guest' | 'backup',
 ): Promise<void> {
   const ids = incomingRows.map((row) => row.id);
   const storedRows = await getRowsById(transaction, kind, ids);
@@ -23,6 +23,7 @@ export async function mergeIncomingRows(
       continue;
     }
     const merged = mergeRows(before, incoming);
+    if (source !== 'server' && merged === before) continue;
     const isSynced = source === 'server' && !hasNewerData(toPushedRow(merged), incoming);
     const pendingWrites = isSynced ? 0 : before.pendingWrites + 1;
     if (merged !== before || pendingWrites !== before.pendingWrites) {
