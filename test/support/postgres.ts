@@ -1,22 +1,32 @@
 import { randomBytes } from 'node:crypto';
 import { existsSync } from 'node:fs';
 import { userInfo } from 'node:os';
+import { databaseUrlSchema, parseEnvironment } from '@flashcard/server/config';
 import { connectDatabase } from '@flashcard/server/database/database';
 import { migrateDatabase } from '@flashcard/server/database/migrate';
 import { sql, type RawBuilder } from 'kysely';
+import { z } from 'zod';
 
 /** The defaults of Debian and of Homebrew. */
 const SOCKET_DIRECTORIES = ['/var/run/postgresql', '/tmp'];
 
+const environmentSchema = z.object({
+  DATABASE_URL: databaseUrlSchema.optional(),
+  PGHOST: z.string().optional(),
+  PGPORT: z.string().default('5432'),
+  PGUSER: z.string().optional(),
+});
+
 /** `DATABASE_URL`, or the local server as the operating system's user, which needs no password on a Unix socket. */
 function getAdminUrl() {
-  const { DATABASE_URL, PGHOST, PGPORT = '5432', PGUSER = userInfo().username } = process.env;
+  const { DATABASE_URL, PGHOST, PGPORT, PGUSER } = parseEnvironment(environmentSchema, process.env);
   if (DATABASE_URL) return DATABASE_URL;
   const socketDirectory = SOCKET_DIRECTORIES.find((directory) =>
     existsSync(`${directory}/.s.PGSQL.${PGPORT}`),
   );
   const host = PGHOST ?? socketDirectory ?? 'localhost';
-  return `postgres://${encodeURIComponent(PGUSER)}@${encodeURIComponent(host)}:${PGPORT}/postgres`;
+  const user = PGUSER ?? userInfo().username;
+  return `postgres://${encodeURIComponent(user)}@${encodeURIComponent(host)}:${PGPORT}/postgres`;
 }
 
 /** Runs `query` on its own connection, outside any throwaway database. */
@@ -33,11 +43,10 @@ export async function runAdminQuery<Row>(query: RawBuilder<Row>) {
 export async function createEmptyDatabase() {
   const name = `flashcard_test_${randomBytes(8).toString('hex')}`;
   await runAdminQuery(sql`CREATE DATABASE ${sql.id(name)} TEMPLATE template0 ENCODING 'UTF8'`);
-  const url = new URL(getAdminUrl());
-  url.pathname = name;
   return {
     name,
-    url: url.href,
+    // The URL class refuses the socket form `postgres://user@/name?host=/path`, which pg accepts.
+    url: getAdminUrl().replace(/^(\w+:\/\/[^/?]*)[^?]*/, `$1/${name}`),
     async drop() {
       await runAdminQuery(sql`DROP DATABASE ${sql.id(name)} WITH (FORCE)`);
     },
