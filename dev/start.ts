@@ -9,6 +9,14 @@ import { exitWithError } from '@flashcard/server/runServer';
 import { chooseLanAddress } from './lanAddress';
 import { readDevConfig, runDevServer } from './runDevServer';
 
+const expoEnvironment = {
+  EXPO_OFFLINE: '1',
+  // Even offline, Expo otherwise downloads its debugger and sends DHCP and Bonjour packets to the local network.
+  EXPO_UNSTABLE_HEADLESS: '1',
+  // Expo otherwise writes a tsconfig.json into this directory.
+  EXPO_NO_TYPESCRIPT_SETUP: '1',
+};
+
 /** Expo would offer another port, which the API's CORS list does not allow. */
 async function assertAppPortIsFree(port: number) {
   const probe = createServer().listen(port, '127.0.0.1');
@@ -27,7 +35,7 @@ function runExpo(options: string[], environment: Record<string, string>) {
   const expoCli = createRequire(import.meta.url).resolve('expo/bin/cli');
   const expo = spawn(process.execPath, [expoCli, 'start', ...options], {
     cwd: import.meta.dirname,
-    env: { ...process.env, EXPO_OFFLINE: '1', ...environment },
+    env: { ...process.env, ...expoEnvironment, ...environment },
     stdio: 'inherit',
   });
   process.on('exit', () => expo.kill());

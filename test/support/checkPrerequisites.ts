@@ -6,13 +6,17 @@ import { findChromium } from './chromium';
 import { runAdminQuery } from './postgres';
 
 const SET_DATABASE_URL = 'set DATABASE_URL (postgres://user:password@localhost/postgres)';
+/** The SQLSTATE of a login as a role that does not exist. */
+const INVALID_AUTHORIZATION = '28000';
+
+function suggestRemedy(error: Error) {
+  if (!(error instanceof pg.DatabaseError)) return `install and start PostgreSQL, or ${SET_DATABASE_URL}`;
+  if (error.code !== INVALID_AUTHORIZATION) return SET_DATABASE_URL;
+  return `create your role (sudo -u postgres createuser --createdb "$USER") or ${SET_DATABASE_URL}`;
+}
 
 function explainConnectionError(error: NodeJS.ErrnoException): never {
-  throw new Error(
-    error instanceof pg.DatabaseError
-      ? `PostgreSQL refused the connection (${error.message}): create your role (sudo -u postgres createuser --createdb "$USER") or ${SET_DATABASE_URL}.`
-      : `PostgreSQL is unreachable (${error.message || error.code}): install and start it, or ${SET_DATABASE_URL}.`,
-  );
+  throw new Error(`Cannot connect to PostgreSQL (${error.message || error.code}): ${suggestRemedy(error)}.`);
 }
 
 async function main() {
