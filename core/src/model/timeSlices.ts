@@ -10,19 +10,30 @@ export function throwIfAborted(signal: AbortSignal | undefined): void {
   if (signal?.aborted) throw new AbortError('The operation was aborted through its signal');
 }
 
-/** Runs a long loop on the interface thread, yielding to the event loop every `SLICE_MS`. */
+/**
+ * Long work on the interface thread awaits the returned function often. It yields to the event loop
+ * once per `SLICE_MS`, and rejects if `signal` has been aborted.
+ */
+export function createTimeSlicer(signal?: AbortSignal): () => Promise<void> {
+  let sliceStart = performance.now();
+  return async () => {
+    if (performance.now() - sliceStart >= SLICE_MS) {
+      await new Promise((resolve) => setTimeout(resolve, 0));
+      sliceStart = performance.now();
+    }
+    throwIfAborted(signal);
+  };
+}
+
 export async function forEachInTimeSlices<Item>(
   items: Iterable<Item>,
   visit: (item: Item, index: number) => void,
   signal?: AbortSignal,
 ): Promise<void> {
-  let sliceStart = performance.now();
+  const yieldIfDue = createTimeSlicer(signal);
   let index = 0;
   for (const item of items) {
     visit(item, index++);
-    if (index % ITEMS_PER_CLOCK_CHECK !== 0 || performance.now() - sliceStart < SLICE_MS) continue;
-    await new Promise((resolve) => setTimeout(resolve, 0));
-    throwIfAborted(signal);
-    sliceStart = performance.now();
+    if (index % ITEMS_PER_CLOCK_CHECK === 0) await yieldIfDue();
   }
 }

@@ -5,12 +5,12 @@ export type DraftReview = Omit<Review, 'cardId' | 'imported'>;
 
 type CardProperties = Pick<
   CardFields,
-  'sourceLang' | 'targetLang' | 'sources' | 'ankiGuid' | 'suspended' | 'schedule'
+  'sourceLang' | 'targetLang' | 'sources' | 'ankiGuid' | 'suspended' | 'position' | 'schedule'
 >;
 
 /** A draft with every property set and every value within the model's limits. */
 export interface NormalizedDraft extends CardProperties {
-  /** The 1-based row of the source, by which the report refers to the draft. */
+  /** The 1-based row of the source, which the report names. Also the default `position`. */
   row: number;
   text: CardText;
   tags: string[];

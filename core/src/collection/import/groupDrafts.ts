@@ -39,8 +39,15 @@ export async function groupDrafts(
     const deckKey = target.type === 'decks' ? toTermKey(name) : '';
     let group = groupsByDeckKey.get(deckKey);
     if (!group) {
-      const wordbookId = target.type === 'existing' ? target.wordbookId : findByName(wordbooks, name)?.id;
-      group = { wordbookId: wordbookId ?? null, form: { ...form, name }, draftsByTermKey: new Map() };
+      const wordbook =
+        target.type === 'existing'
+          ? wordbooks.find(({ id }) => id === target.wordbookId)
+          : findByName(wordbooks, name);
+      group = {
+        wordbookId: wordbook?.id ?? null,
+        form: wordbook ?? { ...form, name },
+        draftsByTermKey: new Map(),
+      };
       groupsByDeckKey.set(deckKey, group);
     }
     return group;
@@ -49,7 +56,9 @@ export async function groupDrafts(
   function addDraft(rawDraft: CardDraft): void {
     const draft = normalizeDraft(rawDraft, entries);
     if (!draft) return;
-    const { draftsByTermKey } = getGroup(draft.deck);
+    const { draftsByTermKey, form: wordbook } = getGroup(draft.deck);
+    if (draft.sourceLang === wordbook.sourceLang) draft.sourceLang = null;
+    if (draft.targetLang === wordbook.targetLang) draft.targetLang = null;
     const termKey = toTermKey(draft.text.term);
     const first = draftsByTermKey.get(termKey);
     draftsByTermKey.set(termKey, first ? joinDrafts(first, draft, entries) : draft);

@@ -201,6 +201,7 @@ const anyDraft = fc.record({
     ...assignAll('pos synonyms antonyms', anyWords),
     examples: fc.array(fc.record({ src: anyText, tgt: fc.string() }), { maxLength: 24, size: 'max' }),
   }),
+  position: anyNumber,
   tags: fc.array(anyText, { maxLength: 3 }),
   ...assignAll('deck sourceLang targetLang ankiGuid', anyText),
   sources: fc.record({ origins: fc.constant({ meaning: 'model' }), credits: anyWords }),

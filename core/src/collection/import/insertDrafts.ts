@@ -23,7 +23,7 @@ export async function insertDrafts(
       sources: draft.sources,
       suspended: draft.suspended,
       createdAt: transaction.moment.time,
-      position: draft.row,
+      position: draft.position,
       ankiGuid: draft.ankiGuid,
       restored: false,
       schedule: draft.schedule,

@@ -8,6 +8,11 @@ function toSiblingReview(review: DraftReview): DraftReview {
   return { ...review, mode: 'sibling', stability: null };
 }
 
+/** A schedule without a history still ranks above a new card. */
+function getLastStudyTime({ schedule }: NormalizedDraft): number {
+  return schedule.state === 'new' ? -1 : (schedule.lastReviewedAt ?? 0);
+}
+
 /** Joins two rows that share a term key. The more recently reviewed one supplies the schedule. */
 export function joinDrafts(
   first: NormalizedDraft,
@@ -19,7 +24,7 @@ export function joinDrafts(
     entries.push({ ...entry, reason }),
   );
   const tags = [...new Set([...first.tags, ...next.tags])];
-  const isNextLater = (next.schedule.lastReviewedAt ?? 0) > (first.schedule.lastReviewedAt ?? 0);
+  const isNextLater = getLastStudyTime(next) > getLastStudyTime(first);
   const [scheduled, other] = isNextLater ? [next, first] : [first, next];
   const isRepeat =
     dequal(text, first.text) &&

@@ -5,7 +5,7 @@ import { newSchedule } from '../../model/schedule';
 import { truncateText } from '../../model/text';
 import type { CardDraft, NormalizedDraft } from './cardDraft';
 import type { ReportEntry } from './importReport';
-import { normalizeSchedule } from './normalizeHistory';
+import { clampCount, normalizeSchedule } from './normalizeHistory';
 import { cleanName, cleanText, normalizeText, shortenName } from './normalizeText';
 
 function toShortText(text: string): string {
@@ -50,6 +50,7 @@ export function normalizeDraft(draft: CardDraft, entries: ReportEntry[]): Normal
     sources: draft.sources ? normalizeSources(draft.sources) : null,
     ankiGuid: toShortText(draft.ankiGuid ?? '') || null,
     suspended: draft.suspended ?? false,
+    position: clampCount(draft.position ?? row),
     schedule: draft.schedule ? normalizeSchedule(draft.schedule) : newSchedule,
     reviews: draft.reviews ?? [],
   };

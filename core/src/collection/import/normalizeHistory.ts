@@ -18,6 +18,10 @@ function clampInteger(value: number, max: number): number {
   return Math.round(clampNumber(value, 0, max));
 }
 
+export function clampCount(count: number): number {
+  return clampInteger(count, MAX_COUNT);
+}
+
 function clampTimestamp(time: number | null): number | null {
   return time === null ? null : clampInteger(time, MAX_TIMESTAMP);
 }
@@ -29,13 +33,13 @@ function clampStability(stability: number | null): number | null {
 export function normalizeSchedule(schedule: Schedule): Schedule {
   return {
     state: schedule.state,
-    step: clampInteger(schedule.step, MAX_COUNT),
+    step: clampCount(schedule.step),
     dueAt: clampTimestamp(schedule.dueAt),
     dueDay: schedule.dueDay === null ? null : clampInteger(schedule.dueDay, MAX_DAYS),
     intervalDays: clampNumber(schedule.intervalDays, 0, MAX_INTERVAL_DAYS),
     ease: clampNumber(schedule.ease, MIN_EASE, MAX_EASE),
-    reps: clampInteger(schedule.reps, MAX_COUNT),
-    lapses: clampInteger(schedule.lapses, MAX_COUNT),
+    reps: clampCount(schedule.reps),
+    lapses: clampCount(schedule.lapses),
     lastGrade: schedule.lastGrade,
     lastReviewedAt: clampTimestamp(schedule.lastReviewedAt),
     stability: clampStability(schedule.stability),
@@ -51,7 +55,7 @@ export function toImportedReview(review: DraftReview, cardId: string): Review {
     prevState: review.prevState,
     prevInterval: clampNumber(review.prevInterval, 0, MAX_DAYS),
     newInterval: clampNumber(review.newInterval, 0, MAX_DAYS),
-    elapsedMs: clampInteger(review.elapsedMs, MAX_COUNT),
+    elapsedMs: clampCount(review.elapsedMs),
     mode: review.mode,
     imported: true,
     stability: clampStability(review.stability),
