@@ -30,6 +30,7 @@ export const reminder: ReminderService | null = {
     const request = requests.find(({ identifier }) => identifier === NOTIFICATION_ID);
     return {
       time: request ? triggerTimeSchema.parse(request.trigger) : null,
+      title: request?.content.title ?? null,
       isPermitted: isGranted(await Notifications.getPermissionsAsync()) && !(await isChannelBlocked()),
     };
   },

@@ -11,8 +11,9 @@ export interface ReminderText {
 }
 
 export interface ReminderStatus {
-  /** Null when no reminder is scheduled. */
+  /** `time` and `title` are null when no reminder is scheduled. */
   time: TimeOfDay | null;
+  title: string | null;
   isPermitted: boolean;
 }
 

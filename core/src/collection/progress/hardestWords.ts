@@ -13,9 +13,7 @@ export interface MissedCard {
 export interface HardWord {
   id: string;
   term: string;
-  meaning: string;
   sourceLang: string;
-  targetLang: string;
   missCount: number;
 }
 
@@ -35,9 +33,8 @@ export function mergeMissedCards(ranking: MissedCard[], cards: CardWithHistory[]
 
 export function getHardWords(reader: Reader, ranking: MissedCard[]): Promise<HardWord[]> {
   return reader.query<HardWord>(
-    `SELECT cards.id, term, meaning, ranking.value ->> 'missCount' AS missCount,
-       coalesce(cards.source_lang, wordbooks.source_lang) AS sourceLang,
-       coalesce(cards.target_lang, wordbooks.target_lang) AS targetLang
+    `SELECT cards.id, term, ranking.value ->> 'missCount' AS missCount,
+       coalesce(cards.source_lang, wordbooks.source_lang) AS sourceLang
      FROM json_each(?) AS ranking
      CROSS JOIN cards ON cards.id = ranking.value ->> 'id'
      CROSS JOIN wordbooks ON wordbooks.id = wordbook_id
