@@ -34,6 +34,8 @@ export interface ScheduledCard {
 export interface SchedulingContext {
   moment: Moment;
   scheduler: Settings['scheduler'];
+  /** Shifts the FSRS scheduler's retention, in log-odds. Simulations use it to compare at equal recall. */
+  retentionOffset?: number;
 }
 
 /** The wait that a grade button shows. */
@@ -92,16 +94,18 @@ function answerLearningCard({ card, grade }: Answer): Transition {
   }
 }
 
-function answerRelearningCard({ card, grade, scheduler, memory }: Answer): Transition {
+function answerRelearningCard({ card, grade, scheduler, memory, retentionOffset }: Answer): Transition {
   const { intervalDays } = card.schedule;
   if (grade === AGAIN || grade === HARD) return toRelearningStep(intervalDays);
-  return toReview(scheduler === 'fsrs' ? getModelInterval(memory) : intervalDays);
+  return toReview(scheduler === 'fsrs' ? getModelInterval(memory, retentionOffset) : intervalDays);
 }
 
-function answerReviewCard({ card, grade, scheduler, memory, moment, elapsedDays }: Answer): Transition {
+function answerReviewCard(answer: Answer): Transition {
+  const { card, grade, scheduler, memory, retentionOffset, moment, elapsedDays } = answer;
   const { intervalDays, ease, dueDay, reps } = card.schedule;
   if (grade === AGAIN) return toRelearningStep(intervalDays * LAPSE_FACTOR);
-  if (scheduler === 'fsrs') return toReview(applyFuzz(getModelInterval(memory), card.id, reps));
+  if (scheduler === 'fsrs')
+    return toReview(applyFuzz(getModelInterval(memory, retentionOffset), card.id, reps));
 
   const factor = grade === HARD ? HARD_FACTOR : ease * (grade === EASY ? EASY_BONUS : 1);
   const isEarly = dueDay !== null && dueDay > getStudyDay(moment);
@@ -120,7 +124,7 @@ const answerHandlers = {
 export function getOutcome(
   card: ScheduledCard,
   grade: Grade,
-  { moment, scheduler }: SchedulingContext,
+  { moment, scheduler, retentionOffset }: SchedulingContext,
 ): Outcome {
   const previous = card.schedule;
   const elapsedDays = getElapsedDays(previous, moment);
@@ -129,7 +133,8 @@ export function getOutcome(
     elapsedDays,
     grade,
   );
-  const next = answerHandlers[previous.state]({ card, grade, moment, scheduler, elapsedDays, memory });
+  const answer = { card, grade, moment, scheduler, retentionOffset, elapsedDays, memory };
+  const next = answerHandlers[previous.state](answer);
   const wasInReview = previous.state === 'review';
   const isInReview = next.state === 'review';
   const delay: Delay = isInReview

@@ -9,11 +9,8 @@ function getDueTime({ dueAt, dueDay }: Schedule, { zone }: Moment): number {
   return dueAt ?? getStudyDayStart(dueDay ?? 0, zone);
 }
 
-/** Among the `cards` that are due: relearning cards first, then the lowest ease, then the oldest due. */
-export function pickDueCard<Card extends ScheduledCard>(
-  cards: readonly Card[],
-  moment: Moment,
-): Card | undefined {
+/** The `cards` that are due: relearning cards first, then the lowest ease, then the oldest due. */
+export function sortDueCards<Card extends ScheduledCard>(cards: readonly Card[], moment: Moment): Card[] {
   return cards
     .filter(({ schedule }) => getDueTime(schedule, moment) <= moment.time)
     .sort(
@@ -21,7 +18,7 @@ export function pickDueCard<Card extends ScheduledCard>(
         Number(b.state === 'relearning') - Number(a.state === 'relearning') ||
         a.ease - b.ease ||
         getDueTime(a, moment) - getDueTime(b, moment),
-    )[0];
+    );
 }
 
 /** Of the two learning cards due soonest, the one answered longer ago, so that no card repeats at once. */

@@ -1,17 +1,21 @@
 import { defaultSettings, type Settings } from '../../model/settings';
+import type { DailyLimits, DailyShare } from '../../schedule/dailyShare';
 import { getStudyDay, getStudyDayStart, type Moment } from '../../schedule/studyDay';
 import type { Reader } from '../storage/database';
 import { IS_ANSWER } from './conditions';
+import { queryRow } from './queryRow';
 
-/** What is left of today's limits, across all wordbooks and devices. */
-export interface DailyAllowance {
+/** The counts are what is left of today's limits, across all wordbooks and devices. */
+export interface DailyAllowance extends DailyShare {
+  limits: DailyLimits;
   scheduler: Settings['scheduler'];
-  newCount: number;
-  reviewCount: number;
 }
 
 /** Takes the two parameters that `getDayBounds` returns. */
 export const IS_ANSWERED_TODAY = `reviewed_at >= ? AND reviewed_at < ? AND ${IS_ANSWER}`;
+/** Distinct, because two offline devices can introduce the same card. */
+export const NEW_ANSWER_COUNT = "count(DISTINCT card_id) FILTER (WHERE prev_state = 'new')";
+export const REVIEW_ANSWER_COUNT = "count(*) FILTER (WHERE prev_state = 'review')";
 
 export function getDayBounds(moment: Moment): [start: number, end: number] {
   const today = getStudyDay(moment);
@@ -20,16 +24,32 @@ export function getDayBounds(moment: Moment): [start: number, end: number] {
 
 /** Reads the settings in the same statement, because this runs after every grade. */
 export async function getDailyAllowance(reader: Reader): Promise<DailyAllowance> {
-  const { scheduler, newPerDay, reviewsPerDay } = defaultSettings;
-  const [allowance] = await reader.query<DailyAllowance>(
-    `SELECT coalesce((SELECT scheduler FROM settings), ?) AS scheduler,
-       max(0, coalesce((SELECT new_per_day FROM settings), ?)
-         - count(DISTINCT card_id) FILTER (WHERE prev_state = 'new')) AS newCount,
-       max(0, coalesce((SELECT reviews_per_day FROM settings), ?)
-         - count(*) FILTER (WHERE prev_state = 'review')) AS reviewCount
-     FROM review_logs WHERE ${IS_ANSWERED_TODAY} AND undone = 0`,
-    [scheduler, newPerDay, reviewsPerDay, ...getDayBounds(reader.moment)],
+  const { scheduler, newPerDay, reviewsPerDay, newCount, reviewCount } = await queryRow<
+    DailyShare & DailyLimits & Pick<Settings, 'scheduler'>
+  >(
+    reader,
+    `WITH exempt_wordbooks AS (
+       SELECT id FROM wordbooks WHERE exam_plan ->> 'isExemptFromLimits' AND exam_plan ->> 'examDay' >= ?
+     )
+     SELECT coalesce((SELECT scheduler FROM settings), ?) AS scheduler,
+       coalesce((SELECT new_per_day FROM settings), ?) AS newPerDay,
+       coalesce((SELECT reviews_per_day FROM settings), ?) AS reviewsPerDay,
+       ${NEW_ANSWER_COUNT} AS newCount, ${REVIEW_ANSWER_COUNT} AS reviewCount
+     FROM review_logs WHERE ${IS_ANSWERED_TODAY} AND undone = 0
+       AND (NOT EXISTS (SELECT 1 FROM exempt_wordbooks)
+            OR NOT EXISTS (SELECT 1 FROM cards WHERE id = card_id AND wordbook_id IN exempt_wordbooks))`,
+    [
+      getStudyDay(reader.moment),
+      defaultSettings.scheduler,
+      defaultSettings.newPerDay,
+      defaultSettings.reviewsPerDay,
+      ...getDayBounds(reader.moment),
+    ],
   );
-  if (!allowance) throw new Error('The aggregate query returned no row');
-  return allowance;
+  return {
+    scheduler,
+    limits: { newPerDay, reviewsPerDay },
+    newCount: Math.max(0, newPerDay - newCount),
+    reviewCount: Math.max(0, reviewsPerDay - reviewCount),
+  };
 }

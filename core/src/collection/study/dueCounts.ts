@@ -18,14 +18,13 @@ export interface HomeCounts {
 }
 
 export function sumDueCounts(queues: readonly WordbookQueue[], allowance: DailyAllowance): DueCounts {
-  const newCount = Math.min(
-    allowance.newCount,
-    sumBy(queues, (queue) => queue.newCount),
-  );
-  const reviewCount = Math.min(
-    allowance.reviewCount,
-    sumBy(queues, (queue) => queue.reviewCount),
-  );
+  const sumWithinAllowance = (key: 'newCount' | 'reviewCount') => {
+    const exemptCount = sumBy(queues, (queue) => (queue.plan?.isExemptFromLimits ? queue[key] : 0));
+    const totalCount = sumBy(queues, (queue) => queue[key]);
+    return Math.min(totalCount, exemptCount + allowance[key]);
+  };
+  const newCount = sumWithinAllowance('newCount');
+  const reviewCount = sumWithinAllowance('reviewCount');
   const learningCount = sumBy(queues, (queue) => queue.learningCount);
   return { newCount, learningCount, reviewCount, totalCount: newCount + learningCount + reviewCount };
 }

@@ -1,5 +1,5 @@
 import type { Card } from '../../model/card';
-import { LEARN_AHEAD_MS, pickDueCard, pickLearnAheadCard } from '../../schedule/queueOrder';
+import { LEARN_AHEAD_MS, pickLearnAheadCard, sortDueCards } from '../../schedule/queueOrder';
 import { getCards } from '../cards';
 import type { Reader, SqlValue } from '../storage/database';
 import { IN_JSON_ARRAY, selectEntities } from '../storage/rowStore';
@@ -30,6 +30,12 @@ async function selectCards(
   );
 }
 
+async function getNextReviewCards(reader: Reader, queues: WordbookQueue[]): Promise<Card[]> {
+  const ids = queues.filter((queue) => queue.reviewCount > 0).flatMap((queue) => queue.nextReviewId ?? []);
+  return ids.length > 0 ? getCards(reader, ids) : [];
+}
+
+/** A plan orders its own reviews, so its queue contributes only learning cards here. */
 async function findDueCard(reader: Reader, queues: WordbookQueue[]): Promise<Card | undefined> {
   const learningCards = await selectCards(
     reader,
@@ -37,9 +43,11 @@ async function findDueCard(reader: Reader, queues: WordbookQueue[]): Promise<Car
     `${IS_LEARNING} AND due_at <= ? ORDER BY state = 'relearning' DESC, ease, due_at LIMIT 1`,
     [reader.moment.time],
   );
-  const reviewIds = queues.flatMap((queue) => (queue.reviewCount > 0 && queue.nextReviewId) || []);
-  const reviewCards = reviewIds.length > 0 ? await getCards(reader, reviewIds) : [];
-  return pickDueCard([...learningCards, ...reviewCards], reader.moment);
+  const reviewCards = await getNextReviewCards(
+    reader,
+    queues.filter((queue) => !queue.plan),
+  );
+  return sortDueCards([...learningCards, ...reviewCards], reader.moment)[0];
 }
 
 async function findNewCard(reader: Reader, queues: WordbookQueue[]): Promise<Card | undefined> {
@@ -61,15 +69,35 @@ async function findLearnAheadCard(reader: Reader, queues: WordbookQueue[]): Prom
   return pickLearnAheadCard(cards);
 }
 
+/** The queue of the nearest exam whose share is unfinished. It has first claim on the daily limits. */
+function findPlannedQueue(queues: WordbookQueue[]): WordbookQueue | undefined {
+  return queues
+    .filter((queue) => queue.plan && queue.newCount + queue.reviewCount > 0)
+    .sort((a, b) => (a.plan?.examDay ?? 0) - (b.plan?.examDay ?? 0))[0];
+}
+
+async function findNextCard(reader: Reader, queues: WordbookQueue[]): Promise<Card | undefined> {
+  const plannedQueue = findPlannedQueue(queues);
+  if (plannedQueue) {
+    // New cards precede reviews, so that a sitting cut short still advances through the list.
+    return (
+      (await findDueCard(reader, [plannedQueue])) ??
+      (await findNewCard(reader, [plannedQueue])) ??
+      (await getNextReviewCards(reader, [plannedQueue]))[0]
+    );
+  }
+  return (
+    (await findDueCard(reader, queues)) ??
+    (await findNewCard(reader, queues)) ??
+    (await findLearnAheadCard(reader, queues))
+  );
+}
+
 export async function getDueQueueHead(
   reader: Reader,
   wordbookId: string | null,
   allowance: DailyAllowance,
 ): Promise<QueueHead> {
   const queues = await listWordbookQueues(reader, wordbookId, allowance);
-  const card =
-    (await findDueCard(reader, queues)) ??
-    (await findNewCard(reader, queues)) ??
-    (await findLearnAheadCard(reader, queues));
-  return { card, remaining: sumDueCounts(queues, allowance) };
+  return { card: await findNextCard(reader, queues), remaining: sumDueCounts(queues, allowance) };
 }

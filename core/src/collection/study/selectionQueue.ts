@@ -1,5 +1,5 @@
 import type { CardState } from '../../model/schedule';
-import { pickDueCard, pickLearnAheadCard } from '../../schedule/queueOrder';
+import { pickLearnAheadCard, sortDueCards } from '../../schedule/queueOrder';
 import { IN_LIVE_WORDBOOK } from '../cardList';
 import { getCards } from '../cards';
 import type { Reader } from '../storage/database';
@@ -56,7 +56,7 @@ export async function getSelectionQueueHead(
   const candidates = await getCards(reader, candidateIds);
   const learningCards = candidates.filter(({ id }) => id !== unansweredId);
   const card =
-    pickDueCard(learningCards, reader.moment) ??
+    sortDueCards(learningCards, reader.moment)[0] ??
     candidates.find(({ id }) => id === unansweredId) ??
     pickLearnAheadCard(learningCards);
 

@@ -11,4 +11,16 @@ export const studySchema = `
   -- Serves the daily limits. Imported reviews are left out, so an import does not write to it.
   CREATE INDEX answers_by_time ON review_logs (reviewed_at, prev_state, undone)
     WHERE imported = 0 AND mode <> 'triage';
+
+  -- A device-local cache of what each exam plan assigns to a study day. Its fingerprint covers
+  -- inserted rows and these triggers cover updated ones, so that a bulk insert fires no trigger.
+  CREATE TABLE day_plans (
+    wordbook_id TEXT NOT NULL, day INTEGER NOT NULL, fingerprint TEXT NOT NULL,
+    new_count INTEGER NOT NULL, review_count INTEGER NOT NULL, review_card_ids TEXT NOT NULL,
+    PRIMARY KEY (wordbook_id, day)
+  );
+  CREATE TRIGGER replan_after_card_change AFTER UPDATE OF wordbook_id, suspended, deleted_at ON cards
+    BEGIN DELETE FROM day_plans WHERE wordbook_id IN (old.wordbook_id, new.wordbook_id); END;
+  CREATE TRIGGER replan_after_triage_undo AFTER UPDATE OF undone ON review_logs WHEN new.mode = 'triage'
+    BEGIN DELETE FROM day_plans; END;
 `;

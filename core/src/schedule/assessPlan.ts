@@ -1,0 +1,83 @@
+import { limits } from '../model/limits';
+import type { ExamPlan } from '../model/wordbook';
+import type { DailyShare } from './dailyShare';
+import { forecastPlan, type Forecast, type ForecastInputs } from './forecast';
+import { getStudyDay } from './studyDay';
+
+export const MAX_PLAN_DAYS = 730;
+export const PLAN_MINUTES_STEP = 5;
+/** A plan suffices if it covers every card and the expected recall reaches this. */
+const SUFFICIENT_RECALL = 0.8;
+/** A smaller gain in expected recall does not justify asking to exceed the daily limits. */
+const MIN_EXEMPTION_GAIN = 0.01;
+
+export type Shortfall =
+  /** The time suffices, but the daily limits do not. */
+  | { cause: 'limits' }
+  /** Either value alone would suffice. It is null if even its maximum would not. */
+  | { cause: 'time'; minutesPerDay: number | null; examDay: number | null };
+
+export interface PlanAssessment extends Pick<Forecast, 'recall' | 'uncoveredCount'> {
+  /** The largest daily counts without the limits. Null unless the limits hold the plan back. */
+  unlimitedShare: DailyShare | null;
+  shortfall: Shortfall | null;
+}
+
+function isSufficient({ recall, uncoveredCount }: Forecast): boolean {
+  return uncoveredCount === 0 && recall.expected >= SUFFICIENT_RECALL;
+}
+
+/** Yields to the event loop first, so that a series of forecasts does not block the interface. */
+async function forecastInNewTask(inputs: ForecastInputs, plan: ExamPlan): Promise<Forecast> {
+  await new Promise((resolve) => setTimeout(resolve, 0));
+  return forecastPlan(inputs, plan);
+}
+
+/** Binary search for the smallest integer in (`failing`, `max`] that `passes`. */
+async function findSmallestPassing(
+  failing: number,
+  max: number,
+  passes: (value: number) => Promise<boolean>,
+): Promise<number | null> {
+  if (failing >= max || !(await passes(max))) return null;
+  let [low, high] = [failing, max];
+  while (high - low > 1) {
+    const middle = Math.floor((low + high) / 2);
+    if (await passes(middle)) high = middle;
+    else low = middle;
+  }
+  return high;
+}
+
+async function findTimeShortfall(inputs: ForecastInputs, plan: ExamPlan): Promise<Shortfall> {
+  const isSufficientWith = async (changes: Partial<ExamPlan>) =>
+    isSufficient(await forecastInNewTask(inputs, { ...plan, ...changes, isExemptFromLimits: true }));
+  const stepCount = await findSmallestPassing(
+    Math.floor(plan.minutesPerDay / PLAN_MINUTES_STEP),
+    limits.maxPlanMinutes / PLAN_MINUTES_STEP,
+    (count) => isSufficientWith({ minutesPerDay: count * PLAN_MINUTES_STEP }),
+  );
+  const examDay = await findSmallestPassing(plan.examDay, getStudyDay(inputs.moment) + MAX_PLAN_DAYS, (day) =>
+    isSufficientWith({ examDay: day }),
+  );
+  return { cause: 'time', minutesPerDay: stepCount && stepCount * PLAN_MINUTES_STEP, examDay };
+}
+
+/** The forecast of `plan`, and what would make it suffice if it does not. */
+export async function assessPlan(inputs: ForecastInputs, plan: ExamPlan): Promise<PlanAssessment> {
+  const forecast = await forecastInNewTask(inputs, plan);
+  const unlimited = plan.isExemptFromLimits
+    ? forecast
+    : await forecastInNewTask(inputs, { ...plan, isExemptFromLimits: true });
+  const isLimited =
+    unlimited.uncoveredCount < forecast.uncoveredCount ||
+    unlimited.recall.expected - forecast.recall.expected >= MIN_EXEMPTION_GAIN ||
+    (isSufficient(unlimited) && !isSufficient(forecast));
+
+  let shortfall: Shortfall | null = null;
+  if (inputs.newCardCount + inputs.studiedCardCount > 0 && !isSufficient(forecast)) {
+    shortfall = isSufficient(unlimited) ? { cause: 'limits' } : await findTimeShortfall(inputs, plan);
+  }
+  const { recall, uncoveredCount } = forecast;
+  return { recall, uncoveredCount, unlimitedShare: isLimited ? unlimited.peakShare : null, shortfall };
+}

@@ -1,0 +1,55 @@
+import { AGAIN, GOOD, type Schedule } from '../model/schedule';
+import { getElapsedDays, getMemoryState, getNextMemoryState, getRecallProbability } from './memory';
+import { getStudyDay, type Moment } from './studyDay';
+
+/** A card above this recall probability is not reviewed before it is due, however much time is spare. */
+const MAX_EARLY_RECALL = 0.97;
+
+export type PrioritySchedule = Pick<
+  Schedule,
+  'dueDay' | 'intervalDays' | 'ease' | 'lastReviewedAt' | 'stability' | 'difficulty'
+>;
+
+export interface RankedCard<Card> {
+  card: Card;
+  priority: number;
+}
+
+/** The gain in recall on `examDay` per expected answer of a review now. Null if the review should wait. */
+function getReviewPriority(schedule: PrioritySchedule, examDay: number, moment: Moment): number | null {
+  const today = getStudyDay(moment);
+  const memory = getMemoryState(schedule);
+  const elapsedDays = getElapsedDays(schedule, moment);
+  const recall = getRecallProbability(memory.stability, elapsedDays);
+  if (recall > MAX_EARLY_RECALL && (schedule.dueDay ?? today) > today) return null;
+
+  const daysLeft = examDay - today;
+  const passed = getNextMemoryState(memory, elapsedDays, GOOD);
+  const relearned = getNextMemoryState(getNextMemoryState(memory, elapsedDays, AGAIN), 0, GOOD);
+  const failureRate = 1 - recall;
+  const gain =
+    recall * getRecallProbability(passed.stability, daysLeft) +
+    failureRate * getRecallProbability(relearned.stability, daysLeft) -
+    getRecallProbability(memory.stability, elapsedDays + daysLeft);
+  const expectedAnswerCount = 1 + failureRate;
+  // A well-remembered card offers much the same gain later, so the square root ranks it lower now.
+  return (gain / expectedAnswerCount) * Math.sqrt(failureRate);
+}
+
+export function compareByPriority(a: { priority: number }, b: { priority: number }): number {
+  return b.priority - a.priority;
+}
+
+/** The `cards` worth reviewing now for an exam on `examDay`, most valuable first. None may be new. */
+export function rankReviewCards<Card extends { schedule: PrioritySchedule }>(
+  cards: readonly Card[],
+  examDay: number,
+  moment: Moment,
+): RankedCard<Card>[] {
+  const rankedCards: RankedCard<Card>[] = [];
+  for (const card of cards) {
+    const priority = getReviewPriority(card.schedule, examDay, moment);
+    if (priority !== null) rankedCards.push({ card, priority });
+  }
+  return rankedCards.sort(compareByPriority);
+}
