@@ -17,7 +17,7 @@ export type Shortfall =
   /** Either value alone would suffice. It is null if even its maximum would not. */
   | { cause: 'time'; minutesPerDay: number | null; examDay: number | null };
 
-export interface PlanAssessment extends Pick<Forecast, 'recall' | 'uncoveredCount'> {
+export interface PlanAssessment extends Forecast {
   /** The largest daily counts without the limits. Null unless the limits hold the plan back. */
   unlimitedShare: DailyShare | null;
   shortfall: Shortfall | null;
@@ -78,6 +78,5 @@ export async function assessPlan(inputs: ForecastInputs, plan: ExamPlan): Promis
   if (inputs.newCardCount + inputs.studiedCardCount > 0 && !isSufficient(forecast)) {
     shortfall = isSufficient(unlimited) ? { cause: 'limits' } : await findTimeShortfall(inputs, plan);
   }
-  const { recall, uncoveredCount } = forecast;
-  return { recall, uncoveredCount, unlimitedShare: isLimited ? unlimited.peakShare : null, shortfall };
+  return { ...forecast, unlimitedShare: isLimited ? unlimited.peakShare : null, shortfall };
 }

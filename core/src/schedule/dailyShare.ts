@@ -28,8 +28,8 @@ export interface ShareInputs {
 }
 
 /** A plan applies up to and including the exam day. */
-export function isPlanActive(plan: ExamPlan, today: number): boolean {
-  return today <= plan.examDay;
+export function getActivePlan(plan: ExamPlan | null, today: number): ExamPlan | null {
+  return plan && today <= plan.examDay ? plan : null;
 }
 
 /** Depends only on what is left, so the work of a missed day is spread over the remaining days. */

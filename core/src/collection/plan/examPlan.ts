@@ -1,6 +1,6 @@
 import type { ExamPlan } from '../../model/wordbook';
 import { MAX_PLAN_DAYS } from '../../schedule/assessPlan';
-import { isPlanActive } from '../../schedule/dailyShare';
+import { getActivePlan } from '../../schedule/dailyShare';
 import { FORECAST_SAMPLE_SIZE, type ForecastInputs } from '../../schedule/forecast';
 import { getStudyDay } from '../../schedule/studyDay';
 import { getSettings } from '../settings';
@@ -20,7 +20,7 @@ export type PlanChoices = Omit<ExamPlan, 'startDay'>;
 export function createExamPlan(choices: PlanChoices, currentPlan: ExamPlan | null, today: number): ExamPlan {
   return {
     ...choices,
-    startDay: currentPlan && isPlanActive(currentPlan, today) ? currentPlan.startDay : today,
+    startDay: getActivePlan(currentPlan, today)?.startDay ?? today,
   };
 }
 

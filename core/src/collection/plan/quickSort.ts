@@ -9,6 +9,7 @@ import { IS_NEW } from '../study/conditions';
 import { saveReview } from '../study/gradeCard';
 import { queryRow } from '../study/queryRow';
 import { undoOperations } from '../undo';
+import { countNewCards } from './buildDayPlan';
 
 /** The index key of the last card sorted. "Learn it" changes no card, so this is how a sort resumes. */
 interface SortCursor {
@@ -24,6 +25,8 @@ export interface QuickSortState {
   card: Card | null;
   /** Includes `card`. */
   remainingCount: number;
+  /** Whether a restart would offer any card. */
+  hasNewCards: boolean;
 }
 
 /** What `undoSortDecision` needs. */
@@ -58,7 +61,8 @@ export async function getQuickSortState(reader: Reader, wordbookId: string): Pro
     `SELECT count(*) AS count FROM cards ${unsorted}`,
     parameters,
   );
-  return { card: card ?? null, remainingCount };
+  const hasNewCards = remainingCount > 0 || (await countNewCards(reader, wordbookId, 1)) > 0;
+  return { card: card ?? null, remainingCount, hasNewCards };
 }
 
 /** Returns null and writes nothing if `card` has just been sorted, or was answered after it was read. */

@@ -1,5 +1,5 @@
 import type { ExamPlan } from '../../model/wordbook';
-import { isPlanActive } from '../../schedule/dailyShare';
+import { getActivePlan } from '../../schedule/dailyShare';
 import { LEARN_AHEAD_MS } from '../../schedule/queueOrder';
 import { getStudyDay } from '../../schedule/studyDay';
 import { getRemainingShare } from '../plan/remainingShare';
@@ -70,8 +70,8 @@ export async function listWordbookQueues(
   const queues: WordbookQueue[] = [];
   for (const { planJson, ...record } of records) {
     const queue = { ...record, plan: null };
-    const plan = planJson === null ? null : (JSON.parse(planJson) as ExamPlan);
-    queues.push(plan && isPlanActive(plan, today) ? await applyPlan(reader, queue, plan, allowance) : queue);
+    const plan = planJson === null ? null : getActivePlan(JSON.parse(planJson) as ExamPlan, today);
+    queues.push(plan ? await applyPlan(reader, queue, plan, allowance) : queue);
   }
   return queues;
 }

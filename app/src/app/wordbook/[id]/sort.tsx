@@ -1,0 +1,1 @@
+export { QuickSortScreen as default } from '../../../features/quickSort/QuickSortScreen';

@@ -1,0 +1,12 @@
+import { getStudyDay, systemTimeZone } from '@flashcard/core/schedule/studyDay';
+import { useQuery } from '@tanstack/react-query';
+
+function getToday(): number {
+  return getStudyDay({ time: Date.now(), zone: systemTimeZone });
+}
+
+/** The current study day. Like every query with `meta`, it is refreshed at the day rollover. */
+export function useToday(): number {
+  return useQuery({ queryKey: ['today'], queryFn: getToday, initialData: getToday, meta: { topics: [] } })
+    .data;
+}
