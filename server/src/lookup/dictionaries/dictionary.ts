@@ -14,7 +14,7 @@ export interface DictionaryEntry extends Omit<Entry, 'nuance'> {
 
 export interface EntryRequest extends DictionaryRequest {
   /** For a translation of an English word: the sense that ranks first in English. */
-  englishSense?: RankedSense & { synonyms: string[] };
+  englishSense?: RankedSense & { synonyms: string[]; isVeryCommon: boolean };
 }
 
 /** One source of meanings for one language pair. */

@@ -15,6 +15,8 @@ import { findEntry } from './findEntry';
 import type { DictionaryAnswer, DictionaryRequest } from './types';
 
 const MAX_SUGGESTION_COUNT = 5;
+/** With `auto`, these are tried before the languages of the operator's files. */
+const BUNDLED_LANGUAGES = ['en', 'zh-Hans'];
 
 export interface Sources {
   dictionaries: Dictionary[];
@@ -66,7 +68,7 @@ export async function lookUp(sources: Sources, request: DictionaryRequest): Prom
   const usableDictionaries = sources.dictionaries.filter(
     ({ meaningLang }) => meaningLang === targetLang || meaningLang === 'en',
   );
-  const supportedTags = ['en', ...usableDictionaries.map(({ sourceLang }) => sourceLang)];
+  const supportedTags = [...BUNDLED_LANGUAGES, ...usableDictionaries.map(({ sourceLang }) => sourceLang)];
   const resolvedTag = resolveSourceLanguage(query, selectedTag, []);
   const candidateTags =
     selectedTag === AUTO_LANGUAGE ? listCandidateLanguages(supportedTags, resolvedTag, query) : [selectedTag];

@@ -7,11 +7,19 @@ import {
   listDistinct,
   MAX_MEANING_COUNT,
   omitOffensiveSenses,
+  sortByScore,
   type DictionaryEntry,
 } from '../dictionary';
 import type { DictionaryRequest } from '../types';
 import type { Cedict } from './cedict';
-import { findGlossLabels, findMeasureWords, formatGloss, isDefinition, type ChineseScript } from './glosses';
+import {
+  findGlossLabels,
+  findMeasureWords,
+  formatGloss,
+  hasRestrictedUse,
+  isDefinition,
+  type ChineseScript,
+} from './glosses';
 import { inferPos } from './partOfSpeech';
 import { formatPinyin, toReadingKey } from './pinyin';
 import { listReadings, type Reading } from './readings';
@@ -44,7 +52,10 @@ function packGlosses(senses: { gloss: string }[], lineCount: number): string[] {
 
 function listSenses({ glosses }: Reading, script: ChineseScript) {
   const definitions = glosses.some(isDefinition) ? glosses.filter(isDefinition) : glosses;
-  const senses = listDistinct(definitions).map((gloss) => ({
+  const everydayFirst = sortByScore(listDistinct(definitions), (gloss, index) =>
+    Number(index === 0 || !hasRestrictedUse(gloss)),
+  );
+  const senses = everydayFirst.map((gloss) => ({
     gloss: formatGloss(gloss, script),
     ...findGlossLabels(gloss),
   }));

@@ -50,6 +50,10 @@ export function isDefinition(gloss: string): boolean {
   return !isCrossReference(gloss) && !NOTE_PATTERN.test(gloss);
 }
 
+export function hasRestrictedUse(gloss: string): boolean {
+  return /^\((?:bound form|literary|archaic|old|dialect|classical|Tw)\)/.test(gloss);
+}
+
 export function listReferences(text: string): Record<ChineseScript | 'pinyin', string>[] {
   return [...text.matchAll(REFERENCE_PATTERN)].map(
     ([, traditional = '', simplified = traditional, pinyin = '']) => ({ traditional, simplified, pinyin }),

@@ -1,5 +1,11 @@
 import { bundledCredits } from '../credits';
-import { listDistinct, prefixLabels, type DictionaryEntry, type EntryRequest } from '../dictionary';
+import {
+  listDistinct,
+  listDistinctBy,
+  prefixLabels,
+  type DictionaryEntry,
+  type EntryRequest,
+} from '../dictionary';
 import type { DictionaryRequest } from '../types';
 import type { EnglishData } from './englishData';
 import { collectExamples } from './examples';
@@ -13,7 +19,7 @@ import { collectAntonyms, collectSynonyms, findVariantSpellings } from './relate
 import { listSenses, type EnglishSense } from './senses';
 import { rankSenses, selectSenses } from './senseSelection';
 import { isFunctionWord } from './supplement';
-import { formatQuotes } from './synset';
+import { formatPunctuation } from './synset';
 
 /** Further clauses of a definition are dropped once it has this length. */
 const SUFFICIENT_GLOSS_LENGTH = 70;
@@ -27,7 +33,9 @@ function shortenGloss(gloss: string): string {
   const clauseEnd = [...gloss.matchAll(/;(?![^(]*\))/g)].find(
     ({ index }) => index >= SUFFICIENT_GLOSS_LENGTH,
   );
-  return formatQuotes(gloss.slice(0, clauseEnd?.index)).replace(/[;:, ]+$/, '');
+  return formatPunctuation(gloss.slice(0, clauseEnd?.index))
+    .replaceAll('s.th.', 'something')
+    .replace(/[;:, ]+$/, '');
 }
 
 function formatMeaning(sense: EnglishSense, headword: string, showsPos: boolean): string {
@@ -35,7 +43,12 @@ function formatMeaning(sense: EnglishSense, headword: string, showsPos: boolean)
   const [, statedLabel = '', definition = gloss] = /^\(([^()]*)\) (.+)/.exec(gloss) ?? [];
   const registers = labels.registers.filter((register) => !gloss.includes(register));
   return prefixLabels(
-    [showsPos ? pos : '', spelling === headword ? '' : spelling, ...registers, formatQuotes(statedLabel)],
+    [
+      showsPos ? pos : '',
+      spelling === headword ? '' : spelling,
+      ...registers,
+      formatPunctuation(statedLabel),
+    ],
     shortenGloss(definition),
   );
 }
@@ -43,13 +56,14 @@ function formatMeaning(sense: EnglishSense, headword: string, showsPos: boolean)
 function listTranslationQueries(
   senses: EnglishSense[],
   headword: string,
+  isVeryCommon: boolean,
 ): EnglishEntry['translationQueries'] {
-  return senses
-    .filter((sense) => sense === senses.find(({ inflectedLemma }) => inflectedLemma === sense.inflectedLemma))
-    .map(({ inflectedLemma, pos, gloss, synset }) => ({
+  return listDistinctBy(senses, ({ inflectedLemma }) => inflectedLemma).map(
+    ({ inflectedLemma, pos, gloss, synset }) => ({
       query: inflectedLemma ?? headword,
-      englishSense: { pos, gloss, synonyms: synset?.words ?? [] },
-    }));
+      englishSense: { pos, gloss: shortenGloss(gloss), synonyms: synset?.words ?? [], isVeryCommon },
+    }),
+  );
 }
 
 export function findEnglishEntry(data: EnglishData, request: DictionaryRequest): EnglishEntry | null {
@@ -70,7 +84,8 @@ export function findEnglishEntry(data: EnglishData, request: DictionaryRequest):
   const phonetic =
     [lemma, ...variants].map((spelling) => findPronunciation(data, spelling, firstSense.pos)).find(Boolean) ??
     '';
-  const frequency = getFrequencyBand(data.frequencies, firstSense.inflectedLemma ?? headword);
+  const frequency =
+    headword === lemma ? getFrequencyBand(data.frequencies, findLemmas(wordnet, lemma)[0] ?? lemma) : null;
   return {
     headword,
     phonetic,
@@ -99,6 +114,6 @@ export function findEnglishEntry(data: EnglishData, request: DictionaryRequest):
       ...(phonetic ? [bundledCredits.cmu] : []),
       ...(frequency ? [bundledCredits.subtlex] : []),
     ],
-    translationQueries: listTranslationQueries(senses, headword),
+    translationQueries: listTranslationQueries(senses, headword, frequency === 'veryCommon'),
   };
 }

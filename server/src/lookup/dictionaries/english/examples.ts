@@ -2,7 +2,7 @@ import { listDistinct, MAX_EXAMPLE_COUNT, sortByScore } from '../dictionary';
 import { findBaseForm } from './morphology';
 import { containsProfanity } from './profanity';
 import type { EnglishSense } from './senses';
-import { formatQuotes, listExamples, type WordNetPos } from './synset';
+import { formatPunctuation, listExamples, type WordNetPos } from './synset';
 import type { WordNet } from './wordnet';
 
 /** Examples of other entries are borrowed only if one sense has this share of the word's uses. */
@@ -35,7 +35,7 @@ function selectExamples(
     const isReadable =
       example.length <= MAX_EXAMPLE_LENGTH && example.length > lemma.length + 2 && /^[\w`]/.test(example);
     if (isReadable && usesLemma(wordnet, example, lemma, synset.pos) && !containsProfanity(example, lemma))
-      examples.push(formatQuotes(example));
+      examples.push(formatPunctuation(example));
   }
   return examples;
 }
@@ -51,9 +51,10 @@ function borrowExamples(wordnet: WordNet, sense: EnglishSense): string[] {
 /** Examples that contain the headword: one for each sense before a second for any. */
 export function collectExamples(wordnet: WordNet, senses: EnglishSense[]): string[] {
   const examples = senses.flatMap((sense, senseIndex) => {
-    const texts = sense.example
-      ? [sense.example]
-      : selectExamples(wordnet, sense, listExamples(sense.synset?.exampleText ?? ''));
+    const texts = [
+      sense.example ?? [],
+      selectExamples(wordnet, sense, listExamples(sense.synset?.exampleText ?? '')),
+    ].flat();
     if (senseIndex === 0 && texts.length < 2) texts.push(...borrowExamples(wordnet, sense));
     return listDistinct(texts).map((text, index) => ({ text, index }));
   });

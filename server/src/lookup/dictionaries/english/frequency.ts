@@ -40,7 +40,7 @@ export async function loadFrequencies(findLemma: (form: string) => string | unde
 
 /** Subtitles underrate written words such as "furthermore", so SCOWL can raise the band. */
 export function getFrequencyBand(frequencies: Frequencies, word: string): UsageFacts['frequency'] {
-  // Neither list has phrases or names.
+  // Neither list has phrases.
   if (!/^[a-z]+$/.test(word)) return null;
   const rank = frequencies.lemmaRanks.get(word) ?? Infinity;
   const scowlSize = frequencies.scowlSizes.get(word) ?? Infinity;

@@ -67,7 +67,7 @@ export function findInflections(wordnet: WordNet, form: string): Inflection[] {
     // Rules out "physic" for "physics" and "own" for "owner".
     const isCoincidence =
       isHeadword && (tagCount === 0 || (pos === 'adjective' && !wordnet.hasLemma(form, pos)));
-    if (!isCoincidence) inflections.push({ lemma, pos, weight: tagCount * formShare });
+    if (!isCoincidence) inflections.push({ lemma, pos, weight: (tagCount + 1) * formShare });
   }
   return sortByScore(inflections, ({ weight }) => weight);
 }

@@ -10,7 +10,7 @@ const complementsByFrame: [frameNumber: number, complement: string][] = [
   [24, 'someone to do something'],
   [25, 'someone do something'],
   [30, 'someone into doing something'],
-  [26, 'that …'],
+  [26, 'that + clause'],
   [29, 'whether to do something'],
   [14, 'someone something'],
   [15, 'something to someone'],
@@ -30,7 +30,8 @@ const complementsByFrame: [frameNumber: number, complement: string][] = [
 
 /** The constructions of a verb sense, such as "enjoy doing something". */
 export function findPatterns({ synset, spelling, wordNumber }: EnglishSense): string[] {
-  if (synset?.pos !== 'verb') return [];
+  // The frames of an idiom are those of its one-word synonyms.
+  if (synset?.pos !== 'verb' || spelling.split(' ').length > 2) return [];
   const frameNumbers = [...synset.header.matchAll(/\+ (\d\d) (\w\w)(?= )/g)]
     .filter(([, , frameWordNumber = '']) => [0, wordNumber].includes(parseInt(frameWordNumber, 16)))
     .map(([, frameNumber]) => Number(frameNumber));

@@ -1,8 +1,8 @@
-import { listDistinct, MAX_RELATED_WORD_COUNT } from '../dictionary';
+import { listDistinct, MAX_RELATED_WORD_COUNT, sortByScore } from '../dictionary';
 import type { EnglishData } from './englishData';
 import { containsProfanity } from './profanity';
 import { findSenseLabels } from './senseLabels';
-import type { EnglishSense } from './senses';
+import { isExplicit, type EnglishSense } from './senses';
 import { findPointers, type Synset } from './synset';
 
 const MAX_FAMILIAR_SCOWL_SIZE = 40;
@@ -17,16 +17,27 @@ function toSpellingKey(word: string): string {
     .replace('grey', 'gray');
 }
 
-/** The words of `synset` that a learner can safely use. */
-function listUsableWords({ wordnet, frequencies }: EnglishData, synset: Synset): string[] {
-  const isFamiliar = (word: string) =>
-    (frequencies.scowlSizes.get(word) ?? Infinity) <= MAX_FAMILIAR_SCOWL_SIZE;
-  return synset.words.filter(
-    (word, index) =>
-      word.split(/[ -]/).every(isFamiliar) &&
-      !containsProfanity(word) &&
-      !findSenseLabels(wordnet, synset, index + 1).registers.includes('offensive'),
+/** Whether a learner is likely to meet `word`, a member of `synset`, and can safely use it. */
+function isUsableWord({ wordnet, frequencies }: EnglishData, synset: Synset, word: string): boolean {
+  return (
+    word
+      .split(/[ -]/)
+      .every((part) => (frequencies.scowlSizes.get(part) ?? Infinity) <= MAX_FAMILIAR_SCOWL_SIZE) &&
+    !containsProfanity(word) &&
+    !findSenseLabels(wordnet, synset, synset.words.indexOf(word) + 1).registers.includes('offensive')
   );
+}
+
+/** Rules out synonyms that usually mean something else, such as "cut" for "turn off". */
+function hasMainSense(
+  { wordnet }: EnglishData,
+  word: string,
+  synset: Synset,
+  maxSenseNumber: number,
+): boolean {
+  return wordnet
+    .findSenses(word, synset.pos)
+    .some(({ offset, senseNumber }) => offset === synset.offset && senseNumber <= maxSenseNumber);
 }
 
 /** Other spellings of the headword, such as "colour" for "color". */
@@ -36,35 +47,45 @@ export function findVariantSpellings({ synset, spelling }: EnglishSense): string
   );
 }
 
-/** Common adjectives whose main sense WordNet lists as similar: "lovely" for "beautiful". */
+/** Common adjectives whose first sense WordNet lists as similar: "lovely" for "beautiful". */
 function findSimilarAdjectives(data: EnglishData, synset: Synset): string[] {
-  return findPointers(synset, 'similar').flatMap((pointer) =>
-    listUsableWords(data, data.wordnet.readSynset(pointer)).filter(
+  const countTags = (word: string) => data.wordnet.countTags(word, 'adjective');
+  const words = findPointers(synset, 'similar').flatMap((pointer) => {
+    const similar = data.wordnet.readSynset(pointer);
+    return similar.words.filter(
       (word) =>
-        data.wordnet.countTags(word, 'adjective') > 0 &&
-        data.wordnet
-          .findSenses(word, 'adjective')
-          .some(({ offset, senseNumber }) => offset === pointer.offset && senseNumber === 1),
-    ),
-  );
-}
-
-export function findSynonyms(data: EnglishData, sense: EnglishSense): string[] {
-  if (!sense.synset) return [];
-  const spellings = [sense.spelling.toLowerCase(), ...findVariantSpellings(sense)];
-  return listUsableWords(data, sense.synset).filter((word) => !spellings.includes(word));
-}
-
-export function collectSynonyms(data: EnglishData, senses: EnglishSense[]): string[] {
-  const synonyms = senses.flatMap((sense, index) => {
-    const senseSynonyms = findSynonyms(data, sense);
-    return index === 0 && sense.synset && senseSynonyms.length === 0
-      ? findSimilarAdjectives(data, sense.synset).slice(0, 3)
-      : senseSynonyms;
+        countTags(word) > 0 && isUsableWord(data, similar, word) && hasMainSense(data, word, similar, 1),
+    );
   });
-  return listDistinct(synonyms)
-    .filter((word) => word !== senses[0]?.spelling)
-    .slice(0, MAX_RELATED_WORD_COUNT);
+  return sortByScore(words, countTags);
+}
+
+function findSynonyms(data: EnglishData, sense: EnglishSense, isFirstSense: boolean): string[] {
+  const { synset } = sense;
+  if (!synset || isExplicit(sense)) return [];
+  const spellings = [sense.spelling.toLowerCase(), ...findVariantSpellings(sense)];
+  const synonyms = synset.words.filter(
+    (word) =>
+      !spellings.includes(word) &&
+      word.split(' ').length <= 2 &&
+      isUsableWord(data, synset, word) &&
+      hasMainSense(data, word, synset, 2),
+  );
+  if (synonyms.length > 0 || !isFirstSense) return synonyms;
+  return findSimilarAdjectives(data, synset).filter((word) => !spellings.includes(word));
+}
+
+/** The list does not say which sense a word belongs to, so it keeps to the first part of speech. */
+export function collectSynonyms(data: EnglishData, senses: EnglishSense[]): string[] {
+  const synonyms = senses
+    .filter(({ pos }) => pos === senses[0]?.pos)
+    .flatMap((sense, index) =>
+      sortByScore(findSynonyms(data, sense, index === 0), (word) => -word.split(' ').length).slice(
+        0,
+        index === 0 ? 4 : 2,
+      ),
+    );
+  return listDistinct(synonyms).slice(0, MAX_RELATED_WORD_COUNT);
 }
 
 function findAntonyms(data: EnglishData, { synset, wordNumber }: EnglishSense): string[] {
@@ -76,9 +97,8 @@ function findAntonyms(data: EnglishData, { synset, wordNumber }: EnglishSense): 
     : findPointers(synset, 'antonym', wordNumber);
   return pointers.flatMap((pointer) => {
     const target = data.wordnet.readSynset(pointer);
-    return listUsableWords(data, target).filter(
-      (word) => word === target.words[pointer.targetWordNumber - 1],
-    );
+    const word = target.words[pointer.targetWordNumber - 1];
+    return word && isUsableWord(data, target, word) ? word : [];
   });
 }
 

@@ -8,6 +8,8 @@ import type { WordNet } from './wordnet';
 
 /** A further sense is shown if its weight is at least this share of the commonest sense's. */
 const MIN_WEIGHT_SHARE = 0.11;
+/** The lower share that suffices for the first sense of another part of speech. */
+const MIN_POS_WEIGHT_SHARE = 0.04;
 /** The weight of a sense that the corpus has at least once. */
 const ATTESTED_WEIGHT = 1.5;
 const POS_MATCH_SCORE = 4;
@@ -32,7 +34,7 @@ function describeSense(
     .flatMap((relation) => findPointers(synset, relation).slice(0, 3))
     .map((pointer) => wordnet.readSynset(pointer));
   return {
-    definition: [gloss, ...synset.words.filter((word) => word !== spelling)].join(' '),
+    definition: [gloss, synset.definition, ...synset.words.filter((word) => word !== spelling)].join(' '),
     subjects: [...labels.subjects, /^\(([^)]*)\)/.exec(gloss)?.[1] ?? ''],
     related: [
       synset.exampleText,
@@ -79,6 +81,7 @@ export function selectSenses(rankedSenses: EnglishSense[], query: string): Engli
   if (!firstSense) return [];
   const topWeight = Math.max(...rankedSenses.map(({ weight }) => weight));
   const isCommon = (sense: EnglishSense) =>
+    sense.spelling === firstSense.spelling &&
     sense.weight >= topWeight * MIN_WEIGHT_SHARE &&
     (sense.pos === firstSense.pos ||
       sense.weight > ATTESTED_WEIGHT ||
@@ -90,7 +93,10 @@ export function selectSenses(rankedSenses: EnglishSense[], query: string): Engli
     rankedSenses.find(({ labels }) => labels.registers.includes('offensive')),
     rankedSenses.find(({ spelling, weight }) => spelling === query && weight >= topWeight / 100),
     ...otherSenses.filter((sense) => sense.inflectedLemma).slice(0, 1),
-    ...otherSenses.filter((sense) => isFirstOfPos(sense) && sense.weight > ATTESTED_WEIGHT + topWeight / 100),
+    ...otherSenses.filter((sense) => sense.weight === topWeight),
+    ...otherSenses.filter(
+      (sense) => isFirstOfPos(sense) && sense.weight > 2 * ATTESTED_WEIGHT + topWeight * MIN_POS_WEIGHT_SHARE,
+    ),
     ...otherSenses.filter(isCommon),
   ]);
   const selectedSenses = [...candidates].filter(Boolean).slice(0, MAX_MEANING_COUNT);

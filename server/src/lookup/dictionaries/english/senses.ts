@@ -1,4 +1,4 @@
-import { sortByScore, type SenseLabels } from '../dictionary';
+import type { SenseLabels } from '../dictionary';
 import type { RankedSense } from '../types';
 import { everydaySenses } from './data/everydaySenses';
 import { describeInflection, type Inflection } from './morphology';
@@ -8,6 +8,8 @@ import { findSupplementSenses, isFunctionWord } from './supplement';
 import { findPointers, type Synset } from './synset';
 import type { SenseAddress, WordNet } from './wordnet';
 
+/** High enough that senses which the corpus lacks are not shown beside a promoted one. */
+const MIN_EVERYDAY_WEIGHT = 10;
 const EXPLICIT_DEFINITION_PATTERN =
   /sexual(ly)? (intercourse|arous|attract|promisc|relation|activit|stimul)|orgasm|genital|penis|prostitut|masturbat|(unattractive|ugly).* woman/;
 
@@ -29,9 +31,13 @@ export interface EnglishSense extends RankedSense {
 
 const noLabels: SenseLabels = { registers: [], subjects: [], regions: [] };
 
-/** Sense numbers break ties, which are the rule among untagged senses. */
-function weighAddress({ tagCount, senseNumber }: SenseAddress): number {
-  return tagCount + 1 - senseNumber / 100;
+/** Among equal counts, sense numbers decide, except that a banana or a cucumber comes before its plant. */
+function weighSense({ tagCount, senseNumber }: SenseAddress, { isPlant }: Synset): number {
+  return tagCount + 1 - senseNumber / 100 - (isPlant ? 0.015 : 0);
+}
+
+export function isExplicit({ labels, gloss }: EnglishSense): boolean {
+  return labels.registers.includes('offensive') || EXPLICIT_DEFINITION_PATTERN.test(gloss);
 }
 
 function readSense(wordnet: WordNet, lemma: string, address: SenseAddress): EnglishSense {
@@ -50,7 +56,7 @@ function readSense(wordnet: WordNet, lemma: string, address: SenseAddress): Engl
     pos: address.pos,
     gloss: synset.definition,
     spelling: synset.words[wordIndex] ?? lemma,
-    weight: weighAddress(address) * (isPerson ? 0.01 : isUntaggedName ? 0.1 : 1),
+    weight: weighSense(address, synset) * (isPerson ? 0.01 : isUntaggedName ? 0.1 : 1),
     labels,
     synset,
     wordNumber: wordIndex + 1,
@@ -60,9 +66,8 @@ function readSense(wordnet: WordNet, lemma: string, address: SenseAddress): Engl
 /** An ordinary word loses its offensive and explicit side senses. A profanity keeps them, as a warning. */
 function omitUnsuitableSenses(lemma: string, senses: EnglishSense[]): EnglishSense[] {
   if (getProfanityRating(lemma) > 0) return senses;
-  const suitableSenses = senses.filter(
-    ({ labels, gloss }, index) =>
-      !labels.registers.includes('offensive') && (index === 0 || !EXPLICIT_DEFINITION_PATTERN.test(gloss)),
+  const suitableSenses = senses.filter((sense, index) =>
+    index === 0 ? !sense.labels.registers.includes('offensive') : !isExplicit(sense),
   );
   return suitableSenses.length > 0 ? suitableSenses : senses;
 }
@@ -77,26 +82,39 @@ function createInflectionSense(
   return { pos, gloss, spelling: form, weight, labels: noLabels, wordNumber: 0, inflectedLemma: lemma };
 }
 
+/** Puts the model-written and model-chosen senses of `lemma` before the rest of `senses`. */
+function promoteEverydaySenses(lemma: string, senses: EnglishSense[]): EnglishSense[] {
+  const supplementSenses = findSupplementSenses(lemma);
+  const everydayPhrases = everydaySenses.get(lemma) ?? [];
+  if (supplementSenses.length + everydayPhrases.length === 0) return senses;
+
+  const otherSenses = [...senses];
+  function takeSense(phrase: string | undefined): EnglishSense | undefined {
+    const index = otherSenses.findIndex(({ gloss }) => phrase && gloss.includes(phrase));
+    return index === -1 ? undefined : otherSenses.splice(index, 1)[0];
+  }
+  const weight = Math.max(senses[0]?.weight ?? 0, MIN_EVERYDAY_WEIGHT);
+  const promotedSenses = [
+    ...supplementSenses.map((sense) => ({
+      wordNumber: 0,
+      ...takeSense(sense.replacedPhrase),
+      ...sense,
+      labels: noLabels,
+    })),
+    ...everydayPhrases.flatMap((phrase) => takeSense(phrase) ?? []),
+  ];
+  return [...promotedSenses.map((sense) => ({ ...sense, weight })), ...otherSenses];
+}
+
 /** Every sense of `lemma`, the everyday one first, with one sense for each of `inflections`. */
 export function listSenses(wordnet: WordNet, lemma: string, inflections: Inflection[]): EnglishSense[] {
   // WordNet's entries for function words are other words: helium for "he", Oregon for "or".
-  const addresses = isFunctionWord(lemma) ? [] : wordnet.findSenses(lemma);
-  const senses = sortByScore(
-    [
-      ...addresses.map((address) => readSense(wordnet, lemma, address)),
-      ...inflections.map((inflection) => createInflectionSense(wordnet, lemma, inflection)),
-    ],
-    ({ weight }) => weight,
-  );
-  const topWeight = Math.max(senses[0]?.weight ?? 0, 2);
-  const leadingSenses = [
-    ...findSupplementSenses(lemma).map((sense) => ({ ...sense, labels: noLabels, wordNumber: 0 })),
-    ...(everydaySenses.get(lemma) ?? []).flatMap(
-      (phrase) => senses.find(({ gloss }) => gloss.includes(phrase)) ?? [],
-    ),
-  ];
-  return omitUnsuitableSenses(lemma, [
-    ...leadingSenses.map((sense) => ({ ...sense, weight: topWeight })),
-    ...senses.filter((sense) => !leadingSenses.includes(sense)),
-  ]);
+  const senses = isFunctionWord(lemma)
+    ? []
+    : wordnet.findSenses(lemma).map((address) => readSense(wordnet, lemma, address));
+  for (const inflection of inflections)
+    if (!senses.some(({ gloss }) => gloss.includes(`of \`${inflection.lemma}'`)))
+      senses.push(createInflectionSense(wordnet, lemma, inflection));
+  senses.sort((a, b) => b.weight - a.weight);
+  return omitUnsuitableSenses(lemma, promoteEverydaySenses(lemma, senses));
 }

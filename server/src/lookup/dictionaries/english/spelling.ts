@@ -61,7 +61,7 @@ async function correctWord(word: string): Promise<string[]> {
     for (const { form, letterMask } of formsByLength.get(length) ?? []) {
       // Comparing the letter sets first spares nearly all of the distance computations.
       if (countBits(wordMask ^ letterMask) > 3 || distance(word, form) > maxDistance) continue;
-      if (findLemmas(wordnet, form).length === 0 || containsProfanity(form)) continue;
+      if (form.length < 3 || findLemmas(wordnet, form).length === 0 || containsProfanity(form)) continue;
       const commonness = Math.log10(frequencies.formCounts.get(form) ?? 1) / 4;
       candidates.push({ form, score: commonness - measureSpellingCost(word, form) });
     }

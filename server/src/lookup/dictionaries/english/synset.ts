@@ -1,5 +1,6 @@
 export type WordNetPos = 'noun' | 'verb' | 'adjective' | 'adverb';
 
+const PLANT_FILE_NUMBER = '20';
 const posBySymbol: Record<string, WordNetPos> = {
   n: 'noun',
   v: 'verb',
@@ -34,6 +35,7 @@ export interface Pointer extends SynsetAddress {
 export interface Synset extends SynsetAddress {
   /** An adjective that is clustered around a head adjective, which holds the antonyms. */
   isSatellite: boolean;
+  isPlant: boolean;
   words: string[];
   /** The unparsed fields before the gloss. */
   header: string;
@@ -52,6 +54,7 @@ export function parseSynset({ pos, offset }: SynsetAddress, line: string): Synse
     pos,
     offset,
     isSatellite: header[12] === 's',
+    isPlant: header.slice(9, 11) === PLANT_FILE_NUMBER,
     words: header
       .slice(17)
       .split(' ', wordCount * 2)
@@ -87,9 +90,9 @@ export function findPointers(
   return pointers;
 }
 
-/** WordNet quotes words `like this'. */
-export function formatQuotes(text: string): string {
-  return text.replace(/`([^']*)'/g, '‘$1’');
+/** WordNet is ASCII: it quotes words `like this' and writes a dash as two hyphens. */
+export function formatPunctuation(text: string): string {
+  return text.replace(/`([^']*)'/g, '‘$1’').replace(/ ?-- ?/g, ' – ');
 }
 
 export function listExamples(exampleText: string): string[] {

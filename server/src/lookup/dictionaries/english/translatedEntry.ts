@@ -10,8 +10,11 @@ export async function translateEntry(
 ): Promise<DictionaryEntry | null> {
   const translations: DictionaryEntry[] = [];
   for (const translationQuery of entry.translationQueries) {
-    const translation = await dictionary.findEntry({ ...request, ...translationQuery });
-    const label = translationQuery.query === entry.headword ? '' : `(${translationQuery.query}) `;
+    const isHeadword = translationQuery.query === entry.headword;
+    let translation = await dictionary.findEntry({ ...request, ...translationQuery });
+    for (const query of isHeadword ? entry.usageFacts.variants : [])
+      translation ??= await dictionary.findEntry({ ...request, ...translationQuery, query });
+    const label = isHeadword ? '' : `(${translationQuery.query}) `;
     if (translation)
       translations.push({ ...translation, meanings: translation.meanings.map((meaning) => label + meaning) });
   }

@@ -3,7 +3,7 @@ import { collapseWhitespace } from '@flashcard/core/model/text';
 import { listDistinct, type SenseLabels } from '../dictionary';
 import { translateLabels, translatePosTags } from './freedictLabels';
 
-const MAX_EQUIVALENT_COUNT = 4;
+const MAX_EQUIVALENT_COUNT = 3;
 const PLACEHOLDER_PATTERN = /^(?:(?:etw\.|jd[mns]?\.|sich)[/ ])+|[/ ](?:sb|sth)\./g;
 const ANNOTATION_LINE_PATTERN = /^\s+(?:"|Note:|Synonyms?:|see:|See also)/;
 const VOWELS = 'aeiouyæøœɐɑɒɔəɛɜɪʊʌʏː\u0303';
@@ -36,6 +36,10 @@ function listTags(line: string): string[] {
   return listCaptures(line, /<([^>]*)>/g).flatMap((tags) => tags.split(', '));
 }
 
+function findLabels(text: string): SenseLabels {
+  return translateLabels(listCaptures(text, /\[([^\]]*)\]/g));
+}
+
 /** Many transcriptions put the stress mark before the vowel, and have "??" for some sounds. */
 function formatPhonetic(transcription: string | undefined): string {
   return !transcription || /[?(]/.test(transcription)
@@ -43,14 +47,25 @@ function formatPhonetic(transcription: string | undefined): string {
     : `/${transcription.replace(STRESSED_ONSET_PATTERN, '$2$1')}/`;
 }
 
+function splitEquivalents(line: string): string[] {
+  return line.replace(/^\d+\. /, '').split(/, (?![^<]*>)/);
+}
+
+/** Further equivalents are dropped if they have a register of their own, as "dawg" has after "dog". */
 function formatGloss(line: string): string {
-  const equivalents = line
-    .replace(/^\d+\. /, '')
-    .replace(/ <(masc|fem|neut)>/g, (_, gender: string) => ` (${gender[0]}.)`)
-    .replace(/<[^>]*>|\[[^\]]*\]| \/[^/]*[ˈˌ][^/]*\//g, ' ')
-    .split(/ *, /)
-    .map(collapseWhitespace);
-  return listDistinct(equivalents).slice(0, MAX_EQUIVALENT_COUNT).join(', ');
+  const equivalents = splitEquivalents(line)
+    .filter((equivalent, index) => index === 0 || findLabels(equivalent).registers.length === 0)
+    .map((equivalent) =>
+      equivalent
+        .replace(/ <(masc|fem|neut)>/g, (_, gender: string) => ` (${gender[0]}.)`)
+        .replace(/<[^>]*>|\[[^\]]*\]|\/[^/]*[ˈˌ][^/]*\//g, ' '),
+    );
+  return listDistinct(equivalents.map(collapseWhitespace)).slice(0, MAX_EQUIVALENT_COUNT).join(', ');
+}
+
+/** "understand" for "understand sth., see". */
+export function getFirstEquivalent(gloss: string): string {
+  return gloss.replace(/,.*| s(?:b|th)\..*/, '').replace(PLACEHOLDER_PATTERN, '');
 }
 
 /** Parses "headword /IPA/ <tags>", followed by lines of glosses, examples and cross-references. */
@@ -72,6 +87,7 @@ export function parseFreeDictArticle(text: string): FreeDictArticle {
     examples: [...text.matchAll(/^ +"(.+)" +- (.+)$/gm)].map(([, src = '', tgt = '']) => ({ src, tgt })),
     synonyms: listLinks(/^\s+Synonyms?:/).map((synonym) => synonym.replace(PLACEHOLDER_PATTERN, '')),
     references: listLinks(/^\s+see:/),
-    ...translateLabels(listCaptures(glossLines[0] ?? '', /\[([^\]]*)\]/g)),
+    ...findLabels(glossLines[0] ?? ''),
+    registers: findLabels(splitEquivalents(glossLines[0] ?? '')[0] ?? '').registers,
   };
 }

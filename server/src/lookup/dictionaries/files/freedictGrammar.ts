@@ -9,6 +9,7 @@ const determinersByLanguage: Record<string, Record<string, string>> = {
   de: { masc: 'der', fem: 'die', neut: 'das' },
   fr: { masc: 'un', fem: 'une' },
 };
+const LEADING_DETERMINER_PATTERN = /^(?:(?:der|die|das|eine?|l[ea]s?|los|el|un[ea]?) |l['’])/i;
 const GERMAN_PLURAL_ENDINGS = ['', 'e', 'n', 'en', 'er', 's', 'nen', 'se'];
 
 function findGermanPlural(
@@ -54,4 +55,15 @@ export function findReferencedLemma({
     .slice(0, synonyms.length + 1)
     .filter((lemma) => /^\p{L}+$/u.test(lemma) && initials.includes(toSearchKey(lemma)[0]));
   return sortByScore(lemmas, (lemma) => -distance(toSearchKey(lemma), key))[0];
+}
+
+/** Learners type nouns as they memorise them: "die Katze", "l'eau". */
+export function removeLeadingDeterminer(query: string): string {
+  return query.replace(LEADING_DETERMINER_PATTERN, '');
+}
+
+/** The German data writes -er, eu and r with symbols that dictionaries do not use. */
+export function normalizePhonetic(phonetic: string, languageTag: string): string {
+  if (languageTag !== 'de') return phonetic;
+  return phonetic.replaceAll('ɜ', 'ɐ').replaceAll('ɔø', 'ɔʏ').replaceAll('ɾ', 'r').replaceAll('ɑ', 'a');
 }

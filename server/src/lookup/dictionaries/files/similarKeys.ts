@@ -1,9 +1,11 @@
 const LETTERS = [...'abcdefghijklmnopqrstuvwxyz'];
+/** No ending, then the infinitive endings of Spanish, French and German. */
+const LEMMA_ENDINGS = ['', 'ar', 'er', 'ir', 're', 'en'];
 const MAX_KEY_LENGTH = 40;
 const MIN_STEM_LENGTH = 3;
 const MAX_ENDING_LENGTH = 3;
 
-/** Keys to try for a misspelt or inflected `key`: shorter stems, then every key one edit away. */
+/** Keys to try for a misspelt or inflected `key`: other endings, then every key one edit away. */
 export function listSimilarKeys(key: string): string[] {
   if (key.length > MAX_KEY_LENGTH || key.length <= MIN_STEM_LENGTH) return [];
   const keys: string[] = [];
@@ -12,7 +14,7 @@ export function listSimilarKeys(key: string): string[] {
     length >= Math.max(key.length - MAX_ENDING_LENGTH, MIN_STEM_LENGTH);
     length--
   )
-    keys.push(key.slice(0, length));
+    keys.push(...LEMMA_ENDINGS.map((ending) => key.slice(0, length) + ending));
   for (let index = key.length; index >= 0; index--) {
     const head = key.slice(0, index);
     const tail = key.slice(index);

@@ -1,8 +1,9 @@
+import { toHiragana, toTermKey } from '@flashcard/core/model/text';
 import { listDistinct, type SenseLabels } from '../dictionary';
 import type { RankedSense } from '../types';
 import { isEdictTag, translateLabelTags, translatePosTags } from './edictTags';
 
-const MAX_EQUIVALENT_COUNT = 4;
+const MAX_EQUIVALENT_COUNT = 3;
 
 export interface EdictSense extends RankedSense, SenseLabels {
   tags: string[];
@@ -14,6 +15,10 @@ export interface EdictLine {
   /** Empty for a word written in kana. */
   readings: string[];
   body: string;
+}
+
+export function toJapaneseKey(text: string): string {
+  return toHiragana(toTermKey(text));
 }
 
 export function parseEdictLine(line: string): EdictLine {
