@@ -81,6 +81,12 @@ export default defineConfig([
       'react-hooks/rules-of-hooks': 'off',
     },
   },
+  { files: ['**/*.cjs'], languageOptions: { globals: { __dirname: 'readonly' } } },
+  // Playwright reads a fixture's dependencies from its destructuring pattern, even an empty one.
+  {
+    files: ['test/browser/**'],
+    rules: { 'no-empty-pattern': ['error', { allowObjectPatternsAsParameters: true }] },
+  },
   forbidImports(['core/src/**'], [...reactImports, ...nodeImports]),
   forbidImports(['server/src/**'], reactImports),
   forbidImports(['app/src/**', 'app/index.ts'], nodeImports),

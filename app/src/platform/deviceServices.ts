@@ -11,12 +11,15 @@ import { createHttpTranslator } from '../services/translator';
 import { getApiUrl } from './apiUrl';
 import { applyAppearance } from './appearance';
 import { databases } from './databases';
+import { files } from './files';
 import { playHaptic } from './haptics';
 import { deviceStorage, secureStorage } from './keyValueStores';
 import { createNetworkState } from './network';
+import { reminder } from './reminder';
 import { takeSharedText } from './sharedText';
 import { speech } from './speech';
 import { ToastHost } from './ToastHost';
+import { guardPageUnload, subscribeToShortcuts } from './windowEvents';
 
 /** The real adapters. The entry point adds the `AuthProvider`. */
 export function createDeviceServices(): Omit<AppServices, 'authProvider'> {
@@ -29,7 +32,11 @@ export function createDeviceServices(): Omit<AppServices, 'authProvider'> {
     databases,
     createId: createIdSource(getRandomValues),
     deviceStorage,
+    files,
     speech,
+    reminder,
+    subscribeToShortcuts,
+    guardPageUnload,
     takeSharedText,
     playHaptic,
     applyAppearance,

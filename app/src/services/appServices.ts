@@ -4,8 +4,10 @@ import type { Theme } from '../ui/theme';
 import type { ApiClient } from './apiClient';
 import type { AuthProvider } from './authProvider';
 import type { DatabaseProvider } from './databaseProvider';
+import type { FileService } from './files';
 import type { KeyValueStore } from './persistedState';
 import type { Preferences } from './preferences';
+import type { ReminderService } from './reminder';
 import type { SessionState } from './sessionState';
 import type { SpeechEngine } from './speech';
 import type { Translator } from './translator';
@@ -18,7 +20,9 @@ export interface AppServices {
   databases: DatabaseProvider;
   createId: () => string;
   deviceStorage: KeyValueStore;
+  files: FileService;
   speech: SpeechEngine;
+  reminder: ReminderService | null;
   /** Returns the text that another app has shared with this one, and clears it. */
   takeSharedText: () => string;
   playHaptic: (type: 'selection' | 'success' | 'error') => void;
@@ -28,6 +32,10 @@ export interface AppServices {
     colorScheme: Preferences['colorScheme'];
     language: string;
   }) => void;
+  /** `listener` returns whether it handled the key. Returns a function that unsubscribes. */
+  subscribeToShortcuts: (listener: (key: string) => boolean) => () => void;
+  /** Makes a browser ask before closing the page. Returns a function that stops it asking. */
+  guardPageUnload: () => () => void;
   /** Valtio stores. */
   sessionState: SessionState;
   preferences: Preferences;

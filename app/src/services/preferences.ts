@@ -3,6 +3,8 @@ import { createPersistedState, type KeyValueStore } from './persistedState';
 /** Choices that belong to this device and do not sync. */
 export interface Preferences {
   hasOnboarded: boolean;
+  /** Whether any account has ever signed in on this device. */
+  hasSignedIn: boolean;
   colorScheme: 'system' | 'light' | 'dark';
   textScale: number;
   hasHaptics: boolean;
@@ -13,6 +15,7 @@ export interface Preferences {
 export function createPreferences(store: KeyValueStore, deviceLang: string): Preferences {
   return createPersistedState<Preferences>(store, 'preferences', {
     hasOnboarded: false,
+    hasSignedIn: false,
     colorScheme: 'system',
     textScale: 1,
     hasHaptics: true,

@@ -24,8 +24,8 @@ export function findVoice(voices: Voice[], languageTag: string): Voice | undefin
   return prefixes.flatMap((prefix) => voices.find((voice) => hasTagPrefix(voice, prefix)) ?? [])[0];
 }
 
-/** A kana reading is spoken in place of its kanji, which an engine may misread. IPA and pinyin never are. */
-export function getSpokenText(term: string, phonetic: string, languageTag: string): string {
+/** The first reading in `phonetic` if it is kana, otherwise null. */
+export function getKanaReading(phonetic: string): string | null {
   const firstReading = phonetic.split(/[/,、;]/)[0]?.trim() ?? '';
-  return languageTag === 'ja' && /^[ぁ-ゖァ-ヺー・\s]+$/.test(firstReading) ? firstReading : term;
+  return /^[ぁ-ゖァ-ヺー・\s]+$/.test(firstReading) ? firstReading : null;
 }

@@ -1,4 +1,4 @@
-import type { ReactNode, Ref } from 'react';
+import { useEffect, useRef, type ReactNode } from 'react';
 import { KeyboardAvoidingView, Platform, ScrollView, StyleSheet } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Column, layoutStyles } from './Layout';
@@ -26,7 +26,12 @@ export function Page({ hasTabBar, children }: { hasTabBar?: boolean; children: R
   );
 }
 
-export function ScrollArea({ children, ref }: { children: ReactNode; ref?: Ref<ScrollView> }) {
+/** Scrolls back to the top whenever `resetKey` changes. */
+export function ScrollArea({ children, resetKey }: { children: ReactNode; resetKey?: string }) {
+  const ref = useRef<ScrollView>(null);
+  useEffect(() => {
+    if (resetKey !== undefined) ref.current?.scrollTo({ y: 0, animated: false });
+  }, [resetKey]);
   return (
     <ScrollView
       ref={ref}

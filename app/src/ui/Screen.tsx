@@ -24,10 +24,20 @@ interface ScreenProps {
   footer?: ReactNode;
   /** For content that scrolls by itself, such as a virtualised list. It gets no padding. */
   hasOwnScroll?: boolean;
+  /** The content scrolls back to the top when this changes. */
+  scrollResetKey?: string;
   children: ReactNode;
 }
 
-export function Screen({ title, isTab, actions, footer, hasOwnScroll, children }: ScreenProps) {
+export function Screen({
+  title,
+  isTab,
+  actions,
+  footer,
+  hasOwnScroll,
+  scrollResetKey,
+  children,
+}: ScreenProps) {
   const { t } = useTranslation();
   const isFocused = useIsFocused();
   // The web tab navigator keeps inactive tabs in the document, where the Tab key would reach them.
@@ -53,7 +63,7 @@ export function Screen({ title, isTab, actions, footer, hasOwnScroll, children }
             {children}
           </Column>
         ) : (
-          <ScrollArea>{children}</ScrollArea>
+          <ScrollArea resetKey={scrollResetKey}>{children}</ScrollArea>
         )}
         {isFocused && <Snackbar />}
         {!!footer && (

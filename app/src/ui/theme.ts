@@ -1,3 +1,4 @@
+import type { Grade } from '@flashcard/core/model/schedule';
 import { createContext, useContext } from 'react';
 
 const lightColors = {
@@ -59,6 +60,11 @@ const darkTints: Record<Tone, string> = {
   purple: '#352B4A',
   teal: '#1C383E',
 };
+
+export const gradeTones = { 1: 'danger', 2: 'warning', 3: 'success', 4: 'accent' } as const satisfies Record<
+  Grade,
+  Tone
+>;
 
 export const spacing = { xs: 4, sm: 8, md: 12, lg: 16, xl: 24, xxl: 32 } as const;
 export type Spacing = keyof typeof spacing;

@@ -2,7 +2,7 @@ import { beforeEach, expect, test } from 'vitest';
 import { addTestCard, addTestWordbook, openTestCollection } from '../../../test/support/collection';
 import { newSchedule } from '../model/schedule';
 import { listCards } from './cardList';
-import { addCard, deleteCards, findCard, findSavedTermKeys, updateCard } from './cards';
+import { addCard, findCard, updateCard } from './cards';
 import { mergeDuplicateCards } from './mergeCards';
 import { mergeWordbooks, moveCards } from './moveCards';
 
@@ -50,16 +50,6 @@ test('refuses to rename a card to a term that its wordbook has', async () => {
   const write = collection.write((transaction) => updateCard(transaction, cardId, { term: 'Cat' }));
 
   await expect(write).rejects.toMatchObject({ code: 'duplicateTerm' });
-});
-
-test('finds which terms are saved', async () => {
-  await addTestCard(collection, { wordbookId, term: 'Cat' });
-  const deletedId = await addTestCard(collection, { wordbookId, term: 'dog' });
-  await collection.write((transaction) => deleteCards(transaction, [deletedId]));
-
-  expect(await collection.read((reader) => findSavedTermKeys(reader, ['CAT', 'dog', 'eel']))).toEqual(
-    new Set(['cat']),
-  );
 });
 
 test('a moved card keeps the language of its former wordbook', async () => {

@@ -1,7 +1,6 @@
 import { cardFieldsSchema, emptyCardText, type Card, type CardFields } from '../model/card';
 import { newSchedule } from '../model/schedule';
 import { toTermKey } from '../model/text';
-import { IN_LIVE_WORDBOOK } from './cardList';
 import { CollectionError } from './errors';
 import type { Reader } from './storage/database';
 import { IN_JSON_ARRAY, selectEntities } from './storage/rowStore';
@@ -42,16 +41,6 @@ export async function findCard(reader: Reader, id: string): Promise<Card | null>
 export function findCardsByTerm(reader: Reader, wordbookId: string, term: string): Promise<Card[]> {
   const clauses = 'WHERE term_key = ? AND wordbook_id = ? AND deleted_at IS NULL ORDER BY id';
   return selectEntities(reader, 'card', clauses, [toTermKey(term), wordbookId]);
-}
-
-/** The term keys, among those of `terms`, that are saved in any wordbook. */
-export async function findSavedTermKeys(reader: Reader, terms: readonly string[]): Promise<Set<string>> {
-  const rows = await reader.query<{ termKey: string }>(
-    `SELECT term_key AS termKey FROM cards INDEXED BY cards_by_term
-     WHERE term_key ${IN_JSON_ARRAY} AND deleted_at IS NULL AND ${IN_LIVE_WORDBOOK}`,
-    [JSON.stringify(terms.map(toTermKey))],
-  );
-  return new Set(rows.map((row) => row.termKey));
 }
 
 /** If the wordbook already has the term, returns that card's id and adds nothing. */

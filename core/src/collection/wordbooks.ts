@@ -70,3 +70,12 @@ export async function deleteWordbook(transaction: Transaction, id: string): Prom
   await transaction.delete('card', await listCardIds(transaction, { wordbookId: id }));
   await transaction.delete('wordbook', [id]);
 }
+
+/** Returns the id of the last-used wordbook, creating one from `fallback` if there is none. */
+export async function ensureWordbook(
+  transaction: Transaction,
+  fallback: Omit<WordbookForm, 'subject'>,
+): Promise<string> {
+  const [lastUsed] = await listWordbooks(transaction);
+  return lastUsed?.id ?? createWordbook(transaction, { ...fallback, subject: '' });
+}

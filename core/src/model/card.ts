@@ -1,4 +1,5 @@
 import { z } from 'zod';
+import type { LanguagePair } from './languages';
 import { limits } from './limits';
 import {
   countSchema,
@@ -68,3 +69,13 @@ export const emptyCardText: CardText = {
   synonyms: [],
   antonyms: [],
 };
+
+export function getCardLanguages(
+  card: Pick<CardFields, 'sourceLang' | 'targetLang'>,
+  wordbook: LanguagePair,
+): LanguagePair {
+  return {
+    sourceLang: card.sourceLang ?? wordbook.sourceLang,
+    targetLang: card.targetLang ?? wordbook.targetLang,
+  };
+}

@@ -2,6 +2,11 @@ import { languages, type Language } from './languageTable';
 
 export const AUTO_LANGUAGE = 'auto';
 
+export interface LanguagePair {
+  sourceLang: string;
+  targetLang: string;
+}
+
 const RIGHT_TO_LEFT_SCRIPTS = ['Arab', 'Hebr'];
 const LEGACY_TAGS: Record<string, string> = { iw: 'he', in: 'id', no: 'nb', nn: 'nb', tl: 'fil' };
 const languagesByTag = new Map(languages.map((language) => [language.tag, language]));

@@ -18,6 +18,9 @@ import { Section } from '../../ui/Section';
 import { QueryFallback } from '../../ui/States';
 import { Text } from '../../ui/Text';
 import { useIsCompact } from '../../ui/useIsCompact';
+import { SyncBadge } from '../account/SyncBadge';
+import { SyncProgress } from '../account/SyncProgress';
+import { PlanSummary } from '../plan/PlanSummary';
 import { formatLanguagePair } from '../wordbook/formatLanguagePair';
 import { StartOptions } from '../wordbook/StartOptions';
 import { useWordbooks } from '../wordbook/useWordbooks';
@@ -63,6 +66,9 @@ function Overview({ wordbooks, counts }: { wordbooks: ListedWordbook[]; counts: 
   return (
     <>
       <DuePanel due={counts.due} />
+      {wordbooks.map(
+        (wordbook) => wordbook.examPlan && <PlanSummary key={wordbook.id} wordbook={wordbook} />,
+      )}
       <Section title={t('home.wordbooks')}>
         <RowGroup>
           {wordbooks.map((wordbook) => (
@@ -99,11 +105,15 @@ export function HomeScreen() {
       isTab
       title={t('home.title')}
       actions={
-        !!wordbooks.data?.length && (
-          <IconButton icon={Search} label={t('search.open')} onPress={() => router.push('/search')} />
-        )
+        <>
+          <SyncBadge />
+          {!!wordbooks.data?.length && (
+            <IconButton icon={Search} label={t('search.open')} onPress={() => router.push('/search')} />
+          )}
+        </>
       }
     >
+      <SyncProgress />
       {wordbooks.data && counts.data ? (
         <Overview wordbooks={wordbooks.data} counts={counts.data} />
       ) : (

@@ -1,4 +1,3 @@
-import { updateSettings } from '@flashcard/core/collection/settings';
 import { AUTO_LANGUAGE } from '@flashcard/core/model/languages';
 import BookOpen from 'lucide-react-native/icons/book-open';
 import MessageCircle from 'lucide-react-native/icons/message-circle';
@@ -12,20 +11,19 @@ import { Column } from '../../ui/Layout';
 import { Page, ScrollArea } from '../../ui/Page';
 import { RowGroup } from '../../ui/Panel';
 import { Text } from '../../ui/Text';
-import { useWrite } from '../profile/useWrite';
+import { SignInButton } from '../account/SignInButton';
+import { useUpdateSettings } from '../settings/useUpdateSettings';
 import { CardsIllustration } from './CardsIllustration';
 
 export function OnboardingScreen() {
   const { t } = useTranslation();
   const [{ interfaceLang: nativeLang }, updatePreferences] = usePreferences();
   const [defaultSourceLang, setDefaultSourceLang] = useState(AUTO_LANGUAGE);
-  const runWrite = useWrite();
+  const saveSettings = useUpdateSettings();
+  const saveLanguages = () => saveSettings({ nativeLang, defaultSourceLang });
 
   async function finishOnboarding() {
-    const { isSaved } = await runWrite((transaction) =>
-      updateSettings(transaction, { nativeLang, defaultSourceLang }),
-    );
-    if (isSaved) updatePreferences({ hasOnboarded: true });
+    if (await saveLanguages()) updatePreferences({ hasOnboarded: true });
   }
 
   return (
@@ -57,6 +55,7 @@ export function OnboardingScreen() {
         </RowGroup>
         <Column gap="sm">
           <Button label={t('onboarding.start')} onPress={finishOnboarding} />
+          <SignInButton variant="secondary" onAccepted={saveLanguages} />
         </Column>
       </ScrollArea>
     </Page>

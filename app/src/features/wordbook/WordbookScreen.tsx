@@ -1,6 +1,6 @@
 import { mergeWordbooks } from '@flashcard/core/collection/moveCards';
-import type { ListedWordbook } from '@flashcard/core/collection/wordbooks';
-import { router, useLocalSearchParams } from 'expo-router';
+import { markWordbookUsed, type ListedWordbook } from '@flashcard/core/collection/wordbooks';
+import { router } from 'expo-router';
 import BookOpen from 'lucide-react-native/icons/book-open';
 import Plus from 'lucide-react-native/icons/plus';
 import { useTranslation } from 'react-i18next';
@@ -8,16 +8,16 @@ import { Button } from '../../ui/Button';
 import { IconButton } from '../../ui/IconButton';
 import { Notice } from '../../ui/Notice';
 import { Screen } from '../../ui/Screen';
-import { EmptyState, QueryFallback } from '../../ui/States';
+import { EmptyState } from '../../ui/States';
 import { Text } from '../../ui/Text';
 import { CardBrowser } from '../cardList/CardBrowser';
 import { SelectionBar } from '../cardList/SelectionBar';
 import { useCardBrowser } from '../cardList/useCardBrowser';
+import { CompletionNotice } from '../completion/CompletionNotice';
 import { useHomeCounts } from '../home/useHomeCounts';
 import { useWrite } from '../profile/useWrite';
-import { NotFoundScreen } from '../shell/NotFoundScreen';
 import { formatLanguagePair } from './formatLanguagePair';
-import { useWordbooks } from './useWordbooks';
+import { WordbookGate } from '../plan/WordbookGate';
 import { WordbookMenu } from './WordbookMenu';
 
 function DuplicateNameNotice({ sourceId, targetId }: { sourceId: string; targetId: string }) {
@@ -42,12 +42,18 @@ function DuplicateNameNotice({ sourceId, targetId }: { sourceId: string; targetI
 
 function WordbookDetail({ wordbook }: { wordbook: ListedWordbook }) {
   const { t } = useTranslation();
+  const runWrite = useWrite();
   const browser = useCardBrowser(wordbook.id);
   const cardCount = useHomeCounts().data?.byWordbookId[wordbook.id]?.cardCount ?? 0;
   const openNewCard = () => router.push(`/card/new?wordbookId=${wordbook.id}`);
   const studyButton = cardCount > 0 && (
     <Button label={t('wordbook.study')} onPress={() => router.push(`/study?wordbookId=${wordbook.id}`)} />
   );
+
+  async function openTranslate() {
+    await runWrite((transaction) => markWordbookUsed(transaction, wordbook.id));
+    router.dismissTo('/translate');
+  }
 
   return (
     <Screen
@@ -73,6 +79,7 @@ function WordbookDetail({ wordbook }: { wordbook: ListedWordbook }) {
               variant="caption"
               color="muted"
             >{`${formatLanguagePair(wordbook, t)} · ${t('common.cardCount', { count: cardCount })}`}</Text>
+            <CompletionNotice wordbookId={wordbook.id} />
             {wordbook.duplicateOfId !== null && (
               <DuplicateNameNotice sourceId={wordbook.id} targetId={wordbook.duplicateOfId} />
             )}
@@ -80,10 +87,7 @@ function WordbookDetail({ wordbook }: { wordbook: ListedWordbook }) {
         }
         emptyState={
           <EmptyState icon={BookOpen} title={t('wordbook.emptyTitle')} message={t('wordbook.emptyMessage')}>
-            <Button
-              label={t('home.lookUp')}
-              onPress={() => router.dismissTo(`/translate?wordbookId=${wordbook.id}`)}
-            />
+            <Button label={t('home.lookUp')} onPress={openTranslate} />
             <Button variant="secondary" label={t('wordbook.addCardManually')} onPress={openNewCard} />
           </EmptyState>
         }
@@ -93,15 +97,5 @@ function WordbookDetail({ wordbook }: { wordbook: ListedWordbook }) {
 }
 
 export function WordbookScreen() {
-  const { t } = useTranslation();
-  const { id } = useLocalSearchParams<{ id: string }>();
-  const wordbooks = useWordbooks();
-  const wordbook = wordbooks.data?.find((candidate) => candidate.id === id);
-  if (wordbook) return <WordbookDetail key={id} wordbook={wordbook} />;
-  if (wordbooks.isSuccess && !wordbooks.isFetching) return <NotFoundScreen />;
-  return (
-    <Screen title={t('common.loading')}>
-      <QueryFallback query={wordbooks} />
-    </Screen>
-  );
+  return <WordbookGate content={WordbookDetail} />;
 }

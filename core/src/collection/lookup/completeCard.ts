@@ -47,7 +47,7 @@ export async function completeCard(
   completion: Completion,
   result: LookupResult,
 ): Promise<void> {
-  await dequeueCompletion(transaction, completion.cardId);
+  if (!(await dequeueCompletion(transaction, completion.cardId))) return;
   const row = (await getRowsById(transaction, 'card', [completion.cardId])).get(completion.cardId);
   if (!row || isDeleted(row) || result.meanings.length === 0) return;
   const fields: Partial<CardFields> | null = pickLookedUpFields(

@@ -1,3 +1,4 @@
+import { getCardLanguages } from '../../model/card';
 import { findLanguage } from '../../model/languages';
 import type { LookupRequest } from '../../model/lookup';
 import { IN_LIVE_WORDBOOK } from '../cardList';
@@ -70,9 +71,14 @@ export async function cancelCompletions(transaction: Transaction, wordbookId: st
   transaction.markChanged('completion');
 }
 
-export async function dequeueCompletion(transaction: Transaction, cardId: string): Promise<void> {
-  await transaction.query('DELETE FROM card_completions WHERE card_id = ?', [cardId]);
+/** Returns false if the card was not queued, as after a cancellation. */
+export async function dequeueCompletion(transaction: Transaction, cardId: string): Promise<boolean> {
+  const removed = await transaction.query(
+    'DELETE FROM card_completions WHERE card_id = ? RETURNING card_id',
+    [cardId],
+  );
   transaction.markChanged('completion');
+  return removed.length > 0;
 }
 
 /** Pinyin and kana tell homographs apart. IPA would only split the shared cache. */
@@ -84,11 +90,11 @@ async function buildRequest(reader: Reader, cardId: string): Promise<LookupReque
   const card = await findCard(reader, cardId);
   if (!card) throw new Error(`Queued card ${cardId} does not exist`);
   const wordbook = await getWordbook(reader, card.wordbookId);
-  const sourceLang = card.sourceLang ?? wordbook.sourceLang;
+  const { sourceLang, targetLang } = getCardLanguages(card, wordbook);
   return {
     query: card.term,
     sourceLang,
-    targetLang: card.targetLang ?? wordbook.targetLang,
+    targetLang,
     subject: wordbook.subject || undefined,
     reading: toReadingHint(card.phonetic, sourceLang),
     background: true,

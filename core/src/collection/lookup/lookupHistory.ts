@@ -1,3 +1,4 @@
+import { AUTO_LANGUAGE } from '../../model/languages';
 import { limits } from '../../model/limits';
 import type { LookupRequest, LookupResult } from '../../model/lookup';
 import { collapseWhitespace } from '../../model/text';
@@ -48,9 +49,14 @@ async function selectLookups(
   }));
 }
 
-export async function findStoredResult(reader: Reader, request: LookupRequest): Promise<LookupResult | null> {
-  const [lookup] = await selectLookups(reader, 'WHERE key = ?', [toLookupKey(request)]);
-  return lookup?.result ?? null;
+/** Also matches a lookup made with `auto` that the server resolved to the requested source language. */
+export async function findStoredLookup(reader: Reader, request: LookupRequest): Promise<StoredLookup | null> {
+  const [lookup] = await selectLookups(
+    reader,
+    "WHERE key = ? OR (key = ? AND result ->> 'sourceLang' = ?) ORDER BY result IS NULL",
+    [toLookupKey(request), toLookupKey({ ...request, sourceLang: AUTO_LANGUAGE }), request.sourceLang],
+  );
+  return lookup ?? null;
 }
 
 export function listRecentLookups(reader: Reader): Promise<StoredLookup[]> {

@@ -1,0 +1,64 @@
+import type { Operation } from '@flashcard/core/collection/storage/transaction';
+import { gradeCard } from '@flashcard/core/collection/study/gradeCard';
+import {
+  startStudySession,
+  type StudyRequest,
+  type StudySession,
+} from '@flashcard/core/collection/study/studySession';
+import { undoOperations } from '@flashcard/core/collection/undo';
+import type { Card } from '@flashcard/core/model/card';
+import type { Grade } from '@flashcard/core/model/schedule';
+import { useQuery } from '@tanstack/react-query';
+import { useId, useRef, useState } from 'react';
+import { STUDY_TOPICS } from '../home/useHomeCounts';
+import { useCollection } from '../profile/profileContext';
+import { useWrite } from '../profile/useWrite';
+import { useSpeech } from '../speech/useSpeech';
+import { readStudyStep, type Prompt } from './readStudyStep';
+
+export interface GradedAnswer {
+  card: Card;
+  grade: Grade;
+  operations: Operation[];
+}
+
+export function useStudySession(request: StudyRequest) {
+  const collection = useCollection();
+  const runWrite = useWrite();
+  const { hasVoice } = useSpeech();
+  const [answers, setAnswers] = useState<GradedAnswer[]>([]);
+  const sessionRef = useRef<StudySession>(null);
+  const shownCardRef = useRef<Card>(null);
+
+  const step = useQuery({
+    queryKey: ['study', useId()],
+    meta: { topics: STUDY_TOPICS },
+    gcTime: 0,
+    async queryFn({ signal }) {
+      sessionRef.current ??= await collection.read((reader) => startStudySession(reader, request));
+      const nextStep = await readStudyStep(collection, sessionRef.current, shownCardRef.current, hasVoice);
+      if (!signal.aborted) shownCardRef.current = nextStep.prompt?.card ?? null;
+      return nextStep;
+    },
+  });
+
+  async function submitGrade(prompt: Prompt, grade: Grade, elapsedMs: number) {
+    shownCardRef.current = null;
+    const outcome = await runWrite((transaction) =>
+      gradeCard(transaction, prompt, { grade, elapsedMs, mode: prompt.question.mode }),
+    );
+    if (outcome.isSaved && outcome.result) {
+      setAnswers((earlier) => [...earlier, { card: prompt.card, grade, operations: outcome.operations }]);
+    }
+  }
+
+  async function undoLastGrade() {
+    const lastAnswer = answers.at(-1);
+    if (!lastAnswer) return;
+    shownCardRef.current = lastAnswer.card;
+    const { isSaved } = await runWrite((transaction) => undoOperations(transaction, lastAnswer.operations));
+    if (isSaved) setAnswers((earlier) => earlier.filter((answer) => answer !== lastAnswer));
+  }
+
+  return { step, answers, submitGrade, undoLastGrade };
+}
