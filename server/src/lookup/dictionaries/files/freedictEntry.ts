@@ -8,7 +8,6 @@ import {
   MAX_EXAMPLE_COUNT,
   MAX_MEANING_COUNT,
   MAX_RELATED_WORD_COUNT,
-  omitOffensiveSenses,
   prefixLabels,
   type DictionaryEntry,
   type EntryRequest,

@@ -13,6 +13,7 @@ import {
 } from '../dictionary';
 import type { DictionaryRequest, RankedSense } from '../types';
 import { isCommonWord, parseEdictSenses, toJapaneseKey, type EdictLine } from './edictLine';
+import { formatGrammarTags } from './edictTags';
 import { loadJapaneseTokenizer } from './tokenizer';
 
 const MAX_HOMOGRAPH_COUNT = 2;
