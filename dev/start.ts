@@ -11,8 +11,8 @@ import { readDevConfig, runDevServer } from './runDevServer';
 
 const expoEnvironment = {
   EXPO_OFFLINE: '1',
-  // Even offline, Expo otherwise downloads its debugger and sends DHCP and Bonjour packets to the local network.
-  EXPO_UNSTABLE_HEADLESS: '1',
+  // Headless mode skips Expo's debugger download and network discovery, but also its QR code and key commands.
+  EXPO_UNSTABLE_HEADLESS: process.stdout.isTTY ? '0' : '1',
   // Expo otherwise writes a tsconfig.json into this directory.
   EXPO_NO_TYPESCRIPT_SETUP: '1',
 };

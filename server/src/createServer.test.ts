@@ -75,6 +75,6 @@ test('an event stream is not compressed, which would buffer it', async () => {
     .inject()
     .post('/translate')
     .headers({ ...headers, accept: 'text/event-stream', 'accept-encoding': 'br, gzip' })
-    .body({ query: 'run', sourceLang: 'en', targetLang: 'en' });
+    .body({ query: 'kissa', sourceLang: 'fi', targetLang: 'en' });
   expect(response.body).toMatch(/^data: /);
 });

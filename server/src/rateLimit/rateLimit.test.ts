@@ -77,7 +77,7 @@ describe.each(storeKinds)('rate limits on %s stores', (kind) => {
   });
 
   test('guests who share an address share a limit', async () => {
-    const body = { query: 'cat', sourceLang: 'en', targetLang: 'en' };
+    const body = { query: 'kissa', sourceLang: 'fi', targetLang: 'en' };
     const guests = [await signInGuest(server), await signInGuest(server)];
     const requests = guests.map(({ headers }) => ({ method: 'POST', url: '/translate', headers, body }));
     expect(await sendInOrder(requests)).toEqual([200, 429]);
