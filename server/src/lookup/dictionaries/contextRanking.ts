@@ -30,13 +30,17 @@ export function hasContext({ glossHint, subject, sentence }: DictionaryRequest):
   return Boolean(glossHint || subject || sentence);
 }
 
+const subjectFields = subjectKeywords.map(([names, keywords]) => ({
+  names: names.split(' '),
+  nameStems: [...listContentStems(names)],
+  keywordStems: [...listContentStems(keywords)],
+}));
+
 function expandSubject(subject: string): { names: Set<string>; keywords: Set<string> } {
   const words = subject.toLowerCase().split(/[^a-z]+/);
-  const rows = subjectKeywords.filter(([names]) => names.split(' ').some((name) => words.includes(name)));
-  return {
-    names: listContentStems([subject, ...rows.map(([names]) => names)].join(' ')),
-    keywords: listContentStems([subject, ...rows.flat()].join(' ')),
-  };
+  const fields = subjectFields.filter(({ names }) => words.some((word) => names.includes(word)));
+  const names = new Set([...listContentStems(subject), ...fields.flatMap(({ nameStems }) => nameStems)]);
+  return { names, keywords: new Set([...names, ...fields.flatMap(({ keywordStems }) => keywordStems)]) };
 }
 
 /** Returns a function that scores the fit of a sense to the request's hint, subject and sentence. */

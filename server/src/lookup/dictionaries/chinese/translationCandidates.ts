@@ -30,7 +30,7 @@ function scoreWord(cedict: Cedict, record: CedictRecord, isVeryCommon = false): 
 
 /** Any note narrows a gloss. A register, a region or use in compounds only narrows it most. */
 function measureNotePenalty(gloss: string): number {
-  if (!/\((?!CL:)|^fig\. /.test(gloss)) return 0;
+  if (!/\((?!CL:)/.test(gloss)) return 0;
   const { registers, regions } = findGlossLabels(gloss);
   if (registers.includes('offensive')) return Infinity;
   if (registers.length + regions.length > 0) return 3;
@@ -57,7 +57,8 @@ function createCandidates(
     const score =
       recordScore -
       Math.log((glossIndex + 1) * (equivalentIndex + 1)) -
-      measureNotePenalty(gloss) +
+      measureNotePenalty(gloss) -
+      (definitions.slice(0, glossIndex + 1).some((earlier) => earlier.startsWith('fig. ')) ? 2 : 0) +
       (inferPos(gloss, cedict.statistics.get(record.simplified)?.tag) === englishSense?.pos ? 0.4 : 0) +
       (isVerb === (englishSense?.pos === 'verb') ? POS_MATCH_SCORE : 0);
     return equivalentIndex !== -1 && Number.isFinite(score)

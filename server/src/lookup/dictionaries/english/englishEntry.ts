@@ -21,8 +21,8 @@ import { rankSenses, selectSenses } from './senseSelection';
 import { isFunctionWord } from './supplement';
 import { formatPunctuation } from './synset';
 
-/** Further clauses of a definition are dropped once it has this length. */
-const SUFFICIENT_GLOSS_LENGTH = 70;
+/** A definition up to the first semicolon that is outside parentheses and past 70 characters. */
+const LEADING_CLAUSES_PATTERN = /^.{70,}?;(?![^(]*\))/;
 
 export interface EnglishEntry extends DictionaryEntry {
   /** What to look up in a bilingual dictionary: "see" and "saw" for "saw". */
@@ -30,10 +30,7 @@ export interface EnglishEntry extends DictionaryEntry {
 }
 
 function shortenGloss(gloss: string): string {
-  const clauseEnd = [...gloss.matchAll(/;(?![^(]*\))/g)].find(
-    ({ index }) => index >= SUFFICIENT_GLOSS_LENGTH,
-  );
-  return formatPunctuation(gloss.slice(0, clauseEnd?.index))
+  return formatPunctuation(LEADING_CLAUSES_PATTERN.exec(gloss)?.[0] ?? gloss)
     .replaceAll('s.th.', 'something')
     .replace(/[;:, ]+$/, '');
 }

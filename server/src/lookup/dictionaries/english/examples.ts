@@ -1,7 +1,7 @@
 import { listDistinct, MAX_EXAMPLE_COUNT, sortByScore } from '../dictionary';
 import { findBaseForm } from './morphology';
 import { containsProfanity } from './profanity';
-import type { EnglishSense } from './senses';
+import { isExplicit, type EnglishSense } from './senses';
 import { formatPunctuation, listExamples, type WordNetPos } from './synset';
 import type { WordNet } from './wordnet';
 
@@ -9,25 +9,21 @@ import type { WordNet } from './wordnet';
 const MIN_DOMINANT_SHARE = 0.8;
 const MAX_EXAMPLE_LENGTH = 120;
 
+/** Each word of a phrase may be inflected or apart from the others: "gave it up" uses "give up". */
 function usesLemma(wordnet: WordNet, example: string, lemma: string, pos: WordNetPos): boolean {
-  const exampleWords = example.toLowerCase().split(/[^a-z0-9]+/);
-  const isFormOf = (form: string, word: string) =>
-    form === word ||
-    (pos !== 'adverb' &&
-      (form[0] === word[0] || form === 'went') &&
-      findBaseForm(wordnet, form, pos) === word);
+  const forms = example.toLowerCase().split(/[^a-z0-9]+/);
+  const hasInflectionOf = (word: string) =>
+    pos !== 'adverb' &&
+    forms.some((form) => form[0] === word[0] && findBaseForm(wordnet, form, pos) === word);
   return lemma
     .replace(/ one(?:'s|self)/, '')
     .split(/[^a-z0-9]+/)
-    .every((word) => exampleWords.some((form) => isFormOf(form, word)));
+    .every((word) => forms.includes(word) || hasInflectionOf(word));
 }
 
-function selectExamples(
-  wordnet: WordNet,
-  { synset, spelling, labels }: EnglishSense,
-  candidates: string[],
-): string[] {
-  if (!synset || labels.registers.includes('offensive')) return [];
+function selectExamples(wordnet: WordNet, sense: EnglishSense, candidates: string[]): string[] {
+  const { synset, spelling } = sense;
+  if (!synset || candidates.length === 0 || isExplicit(sense)) return [];
   const lemma = spelling.toLowerCase();
   const examples: string[] = [];
   for (const example of candidates) {
@@ -40,24 +36,30 @@ function selectExamples(
   return examples;
 }
 
-function borrowExamples(wordnet: WordNet, sense: EnglishSense): string[] {
-  const addresses = wordnet.findSenses(sense.spelling);
-  const tagCount = addresses.find(({ offset }) => offset === sense.synset?.offset)?.tagCount ?? 0;
-  const share = (tagCount + 0.5) / (wordnet.countTags(sense.spelling) + addresses.length / 2);
-  if (addresses.length === 0 || share < MIN_DOMINANT_SHARE) return [];
-  return selectExamples(wordnet, sense, wordnet.findExamples(sense.spelling));
+function hasDominantSense(wordnet: WordNet, { spelling, synset }: EnglishSense): boolean {
+  const addresses = wordnet.findSenses(spelling);
+  const address = addresses.find(({ offset }) => offset === synset?.offset);
+  // Each sense gets half a tag, so that untagged senses count too.
+  return (
+    address !== undefined &&
+    address.tagCount + 0.5 >= MIN_DOMINANT_SHARE * (wordnet.countTags(spelling) + addresses.length / 2)
+  );
+}
+
+function findSenseExamples(wordnet: WordNet, sense: EnglishSense, isOnlySense: boolean): string[] {
+  const examples = listDistinct([
+    sense.example,
+    ...selectExamples(wordnet, sense, listExamples(sense.synset?.exampleText ?? '')),
+  ]);
+  if (examples.length > 1 || !isOnlySense || !hasDominantSense(wordnet, sense)) return examples;
+  return listDistinct([...examples, ...selectExamples(wordnet, sense, wordnet.findExamples(sense.spelling))]);
 }
 
 /** Examples that contain the headword: one for each sense before a second for any. */
 export function collectExamples(wordnet: WordNet, senses: EnglishSense[]): string[] {
-  const examples = senses.flatMap((sense, senseIndex) => {
-    const texts = [
-      sense.example ?? [],
-      selectExamples(wordnet, sense, listExamples(sense.synset?.exampleText ?? '')),
-    ].flat();
-    if (senseIndex === 0 && texts.length < 2) texts.push(...borrowExamples(wordnet, sense));
-    return listDistinct(texts).map((text, index) => ({ text, index }));
-  });
+  const examples = senses.flatMap((sense) =>
+    findSenseExamples(wordnet, sense, senses.length === 1).map((text, index) => ({ text, index })),
+  );
   const selected = sortByScore(examples, ({ index }) => -index).slice(0, MAX_EXAMPLE_COUNT);
   return listDistinct(examples.filter((example) => selected.includes(example)).map(({ text }) => text));
 }

@@ -8,6 +8,7 @@ type InflectedPos = 'noun' | 'verb' | 'adjective';
 
 const inflectedPartsOfSpeech: readonly InflectedPos[] = ['noun', 'verb', 'adjective'];
 const exceptions = { noun: nounExceptions, verb: verbExceptions, adjective: adjectiveExceptions };
+const INFLECTED_ENDING_PATTERN = /(?:s|ed|ing|er|est|men)$/;
 /** A one-syllable stem with one vowel and one final consonant: "hoped" is from "hope", as "hop" doubles. */
 const SHORT_STEM = '^([^aeiou]*[aeiou][^aeiouwxy])';
 
@@ -47,6 +48,7 @@ export function findBaseForm(wordnet: WordNet, form: string, pos: InflectedPos):
   const irregularLemma = exceptions[pos][form];
   if (irregularLemma === form) return undefined;
   if (irregularLemma && wordnet.hasLemma(irregularLemma, pos)) return irregularLemma;
+  if (!INFLECTED_ENDING_PATTERN.test(form)) return undefined;
   for (const [suffix, replacement] of suffixRules[pos]) {
     const lemma = form.replace(suffix, replacement);
     if (lemma !== form && wordnet.hasLemma(lemma, pos)) return lemma;

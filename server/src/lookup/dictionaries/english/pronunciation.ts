@@ -21,13 +21,6 @@ const verbPhonemes = new Map(
   }),
 );
 
-function findVariants({ arpabetByWord }: EnglishData, word: string): string[] {
-  const variants: string[] = [];
-  for (let key = word; Object.hasOwn(arpabetByWord, key); key = `${word}(${variants.length + 1})`)
-    variants.push((arpabetByWord[key] ?? '').replace(/ *#.*/, ''));
-  return variants;
-}
-
 /** Verbs have the later stress ("record") and a full vowel in -ate ("estimate"). */
 function scoreAsVerb(word: string, arpabet: string): number {
   const verbPhoneme = verbPhonemes.get(word);
@@ -36,7 +29,7 @@ function scoreAsVerb(word: string, arpabet: string): number {
 }
 
 function rankVariants(data: EnglishData, word: string, pos: string): string[] {
-  const variants = findVariants(data, word);
+  const variants = data.pronunciations.find(word).map(({ arpabet }) => arpabet);
   if (variants.length < 2 || !data.wordnet.hasLemma(word, 'verb')) return variants;
   return sortByScore(variants, (arpabet) => (pos === 'verb' ? 1 : -1) * scoreAsVerb(word, arpabet));
 }

@@ -29,15 +29,8 @@ function isUsableWord({ wordnet, frequencies }: EnglishData, synset: Synset, wor
 }
 
 /** Rules out synonyms that usually mean something else, such as "cut" for "turn off". */
-function hasMainSense(
-  { wordnet }: EnglishData,
-  word: string,
-  synset: Synset,
-  maxSenseNumber: number,
-): boolean {
-  return wordnet
-    .findSenses(word, synset.pos)
-    .some(({ offset, senseNumber }) => offset === synset.offset && senseNumber <= maxSenseNumber);
+function hasMainSense({ wordnet }: EnglishData, word: string, synset: Synset): boolean {
+  return wordnet.isNumberedSense(word, synset, 1) || wordnet.isNumberedSense(word, synset, 2);
 }
 
 /** Other spellings of the headword, such as "colour" for "color". */
@@ -54,7 +47,9 @@ function findSimilarAdjectives(data: EnglishData, synset: Synset): string[] {
     const similar = data.wordnet.readSynset(pointer);
     return similar.words.filter(
       (word) =>
-        countTags(word) > 0 && isUsableWord(data, similar, word) && hasMainSense(data, word, similar, 1),
+        countTags(word) > 0 &&
+        data.wordnet.isNumberedSense(word, similar, 1) &&
+        isUsableWord(data, similar, word),
     );
   });
   return sortByScore(words, countTags);
@@ -68,8 +63,8 @@ function findSynonyms(data: EnglishData, sense: EnglishSense, isFirstSense: bool
     (word) =>
       !spellings.includes(word) &&
       word.split(' ').length <= 2 &&
-      isUsableWord(data, synset, word) &&
-      hasMainSense(data, word, synset, 2),
+      hasMainSense(data, word, synset) &&
+      isUsableWord(data, synset, word),
   );
   if (synonyms.length > 0 || !isFirstSense) return synonyms;
   return findSimilarAdjectives(data, synset).filter((word) => !spellings.includes(word));

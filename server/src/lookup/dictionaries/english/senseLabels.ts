@@ -19,11 +19,11 @@ const registerByUsageDomain: Record<string, string> = {
 /** Many synsets state their register in the definition only. */
 const registerPatterns: [RegExp, string][] = [
   [
-    /(offensive|obscene|vulgar|derogatory|disparaging|pejorative)\)? (terms?|names?|words?|slang)\b|^\([^)]*(offensive|vulgar|slur)|^slang for (sexual|fellatio|masturbation)/,
+    /(offensive|obscene|vulgar|derogatory|disparaging|pejorative|insulting)\)? (terms?|names?|words?|slang)\b|^\([^)]*(offensive|vulgar|slur)|^slang for (sexual|fellatio|masturbation)/,
     'offensive',
   ],
-  [/^informal (terms?|names?)|^\([^)]*(informal|colloquial)/, 'informal'],
-  [/^slang |^\([^)]*slang/, 'slang'],
+  [/^(informal (terms?|names?)|\([^)]*(informal|colloquial))/, 'informal'],
+  [/^(slang |\([^)]*slang)/, 'slang'],
   [/^\([^)]*(archaic|obsolete|old-fashioned)/, 'old-fashioned'],
   [/^\((literary|poetic)\)/, 'literary'],
   [/^\(formal\)/, 'formal'],

@@ -1,9 +1,8 @@
 import { readPackageFile } from '../loading';
-import { indexRecords } from '../recordIndex';
+import { indexRecords, NEWLINE } from '../recordIndex';
 import { isFunctionWord } from './supplement';
 import { listExamples, parseSynset, type Synset, type SynsetAddress, type WordNetPos } from './synset';
 
-const NEWLINE = 0x0a;
 const MAX_EXAMPLE_SYNSET_COUNT = 4;
 const posBySenseType: readonly WordNetPos[] = ['noun', 'verb', 'adjective', 'adverb', 'adjective'];
 
@@ -19,10 +18,12 @@ export interface SenseAddress extends SynsetAddress {
 export interface WordNet {
   hasLemma(lemma: string, pos?: WordNetPos): boolean;
   findSenses(lemma: string, pos?: WordNetPos): SenseAddress[];
+  /** Whether `address` is the sense of `lemma` with that number. Sense 1 is the commonest. */
+  isNumberedSense(lemma: string, address: SynsetAddress, senseNumber: 1 | 2): boolean;
   /** The sum of `tagCount` over the senses of `lemma`. */
   countTags(lemma: string, pos?: WordNetPos): number;
   readSynset(address: SynsetAddress): Synset;
-  /** Examples of a few synsets, at least one of which contains `word` in each. */
+  /** The examples of a few synsets that have `word` in an example. */
   findExamples(word: string): string[];
 }
 
@@ -40,6 +41,10 @@ function parseSenseLine(line: string): SenseAddress {
 
 function toIndexKey(lemma: string, pos?: WordNetPos): string {
   return pos ? `${lemma}\t${pos}` : lemma;
+}
+
+function toSenseKey(lemma: string, { offset }: SynsetAddress, senseNumber: number): string {
+  return `${lemma}\t${offset}\t${senseNumber}`;
 }
 
 function indexExamples(bytes: Buffer) {
@@ -67,7 +72,7 @@ export async function loadWordNet(): Promise<WordNet> {
       const keys = [lemma, toIndexKey(lemma, sense.pos)];
       if (sense.tagCount > 0)
         for (const key of keys) tagCounts.set(key, (tagCounts.get(key) ?? 0) + sense.tagCount);
-      return keys;
+      return sense.senseNumber <= 2 ? [...keys, toSenseKey(lemma, sense, sense.senseNumber)] : keys;
     },
   });
   const exampleIndexes = [
@@ -78,6 +83,7 @@ export async function loadWordNet(): Promise<WordNet> {
   return {
     hasLemma: (lemma, pos) => senses.has(toIndexKey(lemma, pos)),
     findSenses: (lemma, pos) => senses.find(toIndexKey(lemma, pos)),
+    isNumberedSense: (lemma, address, senseNumber) => senses.has(toSenseKey(lemma, address, senseNumber)),
     countTags: (lemma, pos) => tagCounts.get(toIndexKey(lemma, pos)) ?? 0,
     readSynset(address) {
       const bytes = data[address.pos];

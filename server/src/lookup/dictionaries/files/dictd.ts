@@ -1,5 +1,6 @@
 import { readFile } from 'node:fs/promises';
 import { toSearchKey } from '@flashcard/core/model/text';
+import { listDistinct } from '../dictionary';
 import { indexRecords } from '../recordIndex';
 import { openDictzip } from './dictzip';
 
@@ -27,7 +28,7 @@ export async function openDictd(indexPath: string): Promise<DictdDatabase> {
   const index = await indexRecords(bytes, {
     parse: (start, end) => bytes.toString('utf8', start, end).split('\t'),
     getKeys: ([headword = '']) =>
-      [...new Set([headword, headword.replace(PLACEHOLDER_PATTERN, '')])].map(toSearchKey).filter(Boolean),
+      listDistinct([headword, headword.replace(PLACEHOLDER_PATTERN, '')]).map(toSearchKey),
   });
   return {
     findArticles: (headword, limit = MAX_ARTICLE_COUNT) =>

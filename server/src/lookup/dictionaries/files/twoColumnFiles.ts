@@ -31,7 +31,7 @@ async function indexRows(path: string): Promise<RecordIndex<Row>> {
       const [headwords = '', value = ''] = bytes.toString('utf8', start, end).split('\t');
       return { headwords: headwords.split(',').map((headword) => headword.trim()), value: value.trim() };
     },
-    getKeys: ({ headwords, value }) => (value ? listDistinct(headwords.map(toSearchKey)) : []),
+    getKeys: ({ headwords, value }) => (value ? headwords.map(toSearchKey) : []),
   });
 }
 
