@@ -2,8 +2,17 @@ import type { Example } from '../model/primitives';
 import { getExpectedGap } from './expectedAnswer';
 import { findOccurrences } from './inflection/findOccurrences';
 import { getMaskedMeaning, maskTerm, splitAtGaps } from './maskTerm';
-import type { PracticeCard, QuestionOf } from './question';
+import type { PracticeCard, QuestionOf, SentencePart } from './question';
 import { shuffleForCard } from './shuffle';
+
+const LEADING_ANNOTATION = /^ ?[(（[【][^)）\]】]*[)）\]】]/;
+
+/** Brackets directly after the term hold its reading or gloss, as in 猫（ねこ）. */
+function removeGapAnnotations(parts: SentencePart[]): SentencePart[] {
+  return parts.map((part, index) =>
+    parts[index - 1]?.isGap ? { ...part, text: part.text.replace(LEADING_ANNOTATION, '') } : part,
+  );
+}
 
 function createClozeFromExample(
   card: PracticeCard,
@@ -11,7 +20,7 @@ function createClozeFromExample(
   { src, tgt }: Example,
 ): QuestionOf<'cloze'> | null {
   const occurrences = findOccurrences(src, card, language);
-  const parts = splitAtGaps(src, occurrences.flat());
+  const parts = removeGapAnnotations(splitAtGaps(src, occurrences.flat()));
   const hasContext = parts.some((part) => !part.isGap && /\p{L}/u.test(part.text));
   const answers = occurrences.map((spans) =>
     getExpectedGap(

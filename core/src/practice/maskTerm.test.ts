@@ -4,6 +4,7 @@ import { getMaskedMeaning } from './maskTerm';
 
 test.each([
   ['the term', 'en', { term: 'run', meaning: 'a long run' }, 'a long ____'],
+  ['a symbol', 'en', { term: '%', meaning: 'per cent, as in 5%' }, 'per cent, as in 5____'],
   ['an inflection', 'en', { term: 'run', meaning: 'the act of running' }, 'the act of ____'],
   ['a term next to kana', 'en', { term: 'run', meaning: 'runの意味' }, '____の意味'],
   ['a kana reading', 'ja', { term: '猫', phonetic: 'ねこ', meaning: 'ねこ: cat' }, '____: cat'],

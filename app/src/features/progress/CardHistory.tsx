@@ -1,5 +1,4 @@
 import { getCardHistory, type PastReview } from '@flashcard/core/collection/progress/cardHistory';
-import { AGAIN, EASY, GOOD, HARD, type Grade } from '@flashcard/core/model/schedule';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useFormatters } from '../../i18n/useFormatters';
@@ -10,18 +9,11 @@ import { RowGroup } from '../../ui/Panel';
 import { Section } from '../../ui/Section';
 import { QueryFallback } from '../../ui/States';
 import { Text } from '../../ui/Text';
-import type { Tone } from '../../ui/theme';
+import { gradeTones } from '../../ui/theme';
 import { useIsCompact } from '../../ui/useIsCompact';
 import { useCollectionQuery } from '../profile/useCollectionQuery';
 
 const COLLAPSED_REVIEW_COUNT = 5;
-
-const gradeTones: Record<Grade, Tone> = {
-  [AGAIN]: 'danger',
-  [HARD]: 'warning',
-  [GOOD]: 'success',
-  [EASY]: 'accent',
-};
 
 function ReviewRow({ review: { reviewedAt, grade, mode } }: { review: PastReview }) {
   const { t } = useTranslation();

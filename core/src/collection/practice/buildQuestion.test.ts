@@ -71,6 +71,14 @@ describe('cloze', () => {
     expect(question).toMatchObject({ parts: [{ isGap: true }, { text: ' what he ' }, { isGap: true }] });
   });
 
+  test('omits a reading that follows the gap', async () => {
+    const question = await buildTestQuestion('cloze', {
+      term: '猫',
+      examples: [{ src: '猫（ねこ）がいる。', tgt: '' }],
+    });
+    expect(question).toMatchObject({ parts: [{ isGap: true }, { text: 'がいる。' }] });
+  });
+
   test('masks the term in the translation', async () => {
     const examples = [{ src: 'They sought shelter.', tgt: 'They were seeking cover.' }];
     expect(await buildTestQuestion('cloze', { examples })).toMatchObject({

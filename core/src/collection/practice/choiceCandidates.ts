@@ -1,4 +1,4 @@
-import type { Card } from '../../model/card';
+import { getCardLanguages, type Card } from '../../model/card';
 import type { ChoiceCard } from '../../practice/sharedMeaning';
 import { getCardSeed } from '../../practice/shuffle';
 import type { Reader } from '../storage/database';
@@ -31,6 +31,7 @@ async function listNeighbourRowIds(reader: Reader, card: Card): Promise<number[]
 /** Other cards of the same wordbook and languages, those with the same part of speech first. */
 export async function listChoiceCandidates(reader: Reader, card: Card): Promise<ChoiceCard[]> {
   const wordbook = await getWordbook(reader, card.wordbookId);
+  const { sourceLang, targetLang } = getCardLanguages(card, wordbook);
   const rowIds = await listNeighbourRowIds(reader, card);
   // The rotation gives each review different candidates.
   const startIndex = getCardSeed(card, 'neighbour') % Math.max(1, rowIds.length);
@@ -43,9 +44,9 @@ export async function listChoiceCandidates(reader: Reader, card: Card): Promise<
       JSON.stringify([...rowIds.slice(startIndex), ...rowIds.slice(0, startIndex)]),
       card.id,
       wordbook.sourceLang,
-      card.sourceLang ?? wordbook.sourceLang,
+      sourceLang,
       wordbook.targetLang,
-      card.targetLang ?? wordbook.targetLang,
+      targetLang,
       card.pos[0] ?? null,
     ],
   );

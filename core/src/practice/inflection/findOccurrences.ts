@@ -8,12 +8,13 @@ import type { Occurrence } from './occurrence';
 import { findSpacedOccurrences } from './spacedWords';
 import { findUnspacedOccurrences } from './unspacedWords';
 
+const ALPHANUMERIC = /[\p{L}\p{N}]/u;
 const HANGUL = /\p{Script=Hangul}/u;
 const KANA = /[\p{Script=Hiragana}\p{Script=Katakana}]/u;
 const UNSPACED_SCRIPT =
   /[\p{Script=Han}\p{Script=Thai}\p{Script=Lao}\p{Script=Khmer}\p{Script=Myanmar}\p{Script=Tibetan}]/u;
 
-export interface Word {
+interface Word {
   term: string;
   pos: string[];
 }
@@ -21,7 +22,7 @@ export interface Word {
 function findHeadword(text: string, headword: string, languageTag: string, pos: string[]): Occurrence[] {
   if (HANGUL.test(headword)) return findKoreanOccurrences(text, headword);
   if (KANA.test(headword)) return findJapaneseOccurrences(text, headword);
-  if (!UNSPACED_SCRIPT.test(headword)) {
+  if (ALPHANUMERIC.test(headword) && !UNSPACED_SCRIPT.test(headword)) {
     return findSpacedOccurrences(text, headword, languageTag, getWordClasses(pos));
   }
   return languageTag === 'ja'
@@ -36,7 +37,9 @@ const getEnd = (occurrence: Occurrence) => occurrence.at(-1)?.end ?? 0;
 export function findOccurrences(text: string, { term, pos }: Word, language: string): Occurrence[] {
   const languageTag = findLanguage(language)?.tag ?? detectLanguage(text)?.tag ?? 'en';
   const candidates = getSpellings(term)
-    .flatMap((spelling) => findHeadword(text, removeCitationPrefix(spelling, languageTag), languageTag, pos))
+    .map((spelling) => removeCitationPrefix(spelling, languageTag))
+    .filter(Boolean)
+    .flatMap((headword) => findHeadword(text, headword, languageTag, pos))
     .sort((a, b) => getStart(a) - getStart(b) || getEnd(b) - getEnd(a));
   // A split candidate that encloses a whole occurrence has paired the wrong words: "give and give up".
   const enclosesAnother = (outer: Occurrence) =>
