@@ -1,9 +1,14 @@
-import { addCard, deleteCards, setCardsSuspended, updateCard } from '@flashcard/core/collection/cards';
-import { IN_LIVE_WORDBOOK } from '@flashcard/core/collection/cardList';
+import {
+  addCard,
+  getCards,
+  deleteCards,
+  setCardsSuspended,
+  updateCard,
+} from '@flashcard/core/collection/cards';
+import { listCardIds } from '@flashcard/core/collection/cardList';
 import { mergeDuplicateCards } from '@flashcard/core/collection/mergeCards';
 import { mergeWordbooks, moveCards } from '@flashcard/core/collection/moveCards';
 import { updateSettings } from '@flashcard/core/collection/settings';
-import { selectEntities } from '@flashcard/core/collection/storage/rowStore';
 import type { Operation, Transaction } from '@flashcard/core/collection/storage/transaction';
 import { gradeCard } from '@flashcard/core/collection/study/gradeCard';
 import { listEarlierVersions, restoreEarlierVersion } from '@flashcard/core/collection/sync/earlierVersions';
@@ -71,12 +76,8 @@ export async function listCommands(context: CommandContext): Promise<Action[]> {
   const { transaction, random, lastOperations } = context;
   const wordbookIds = (await listWordbooks(transaction)).map(({ id }) => id);
   const tagIds = (await listTags(transaction)).map(({ id }) => id);
-  const cards = await selectEntities(
-    transaction,
-    'card',
-    `WHERE deleted_at IS NULL AND ${IN_LIVE_WORDBOOK} ORDER BY id`,
-  );
-  const card = pickOptional(random, cards);
+  const cardId = pickOptional(random, await listCardIds(transaction, { wordbookId: null }));
+  const [card] = await getCards(transaction, cardId ? [cardId] : []);
   const wordbookId = pickOptional(random, wordbookIds);
   const otherWordbookId = wordbookIds.find((id) => id !== wordbookId);
   const tagId = pickOptional(random, tagIds);

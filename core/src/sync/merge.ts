@@ -8,21 +8,34 @@ export function isContentField(field: string): boolean {
   return !NON_CONTENT_FIELDS.has(field);
 }
 
-/** The `[field, stamp]` entries of `candidate` that `base` lacks or holds with a lower stamp. */
-export function findNewerStamps(candidate: Stamps | null, base: Stamps | null): [string, string][] {
-  return Object.entries(candidate ?? {}).filter(([field, stamp]) => stamp > (base?.[field] ?? ''));
+/** The keys of `candidate` that `base` lacks or holds with a lower stamp. */
+function findNewerFields(candidate: Stamps | null, base: Stamps | null): string[] {
+  const fields: string[] = [];
+  for (const field in candidate) {
+    const stamp = candidate[field] ?? '';
+    const baseStamp = base?.[field] ?? '';
+    // Most stamps are equal, and equality is cheaper to test than order.
+    if (stamp !== baseStamp && stamp > baseStamp) fields.push(field);
+  }
+  return fields;
 }
 
 /** Whether merging `candidate` into `base` would change `base`. */
 export function hasNewerData(candidate: Row, base: Row): boolean {
   return (
-    findNewerStamps(candidate.stamps, base.stamps).length > 0 ||
-    findNewerStamps(candidate.deletedStamps, base.deletedStamps).length > 0
+    findNewerFields(candidate.stamps, base.stamps).length > 0 ||
+    findNewerFields(candidate.deletedStamps, base.deletedStamps).length > 0
   );
 }
 
-function mergeStamps(base: Stamps | null, incoming: Stamps): Stamps {
-  return { ...base, ...Object.fromEntries(findNewerStamps(incoming, base)) };
+function replaceEntries<Entries extends Record<string, unknown>>(
+  base: Entries,
+  source: Entries,
+  keys: (keyof Entries)[],
+): Entries {
+  const result = { ...base };
+  for (const key of keys) result[key] = source[key];
+  return result;
 }
 
 /**
@@ -30,24 +43,22 @@ function mergeStamps(base: Stamps | null, incoming: Stamps): Stamps {
  * Returns `base` itself when `incoming` adds nothing.
  */
 export function mergeRows<Kind extends RowKind>(base: Row<Kind>, incoming: Row<Kind>): Row<Kind> {
-  if (!hasNewerData(incoming, base)) return base;
-  const newerFields = findNewerStamps(incoming.stamps, base.stamps).map(
-    ([field]) => [field, incoming.fields[field]] as const,
-  );
+  const newerFields = findNewerFields(incoming.stamps, base.stamps);
+  const newerDeletions = findNewerFields(incoming.deletedStamps, base.deletedStamps);
+  if (newerFields.length === 0 && newerDeletions.length === 0) return base;
   return {
     ...base,
-    fields: { ...base.fields, ...Object.fromEntries(newerFields) },
-    stamps: mergeStamps(base.stamps, incoming.stamps),
+    fields: replaceEntries(base.fields, incoming.fields, newerFields),
+    stamps: replaceEntries(base.stamps, incoming.stamps, newerFields),
     deletedStamps: incoming.deletedStamps
-      ? mergeStamps(base.deletedStamps, incoming.deletedStamps)
+      ? replaceEntries(base.deletedStamps ?? {}, incoming.deletedStamps, newerDeletions)
       : base.deletedStamps,
   };
 }
 
 /** A row is deleted while no content field is newer than the deletion, so a concurrent edit undeletes it. */
 export function isDeleted(row: Row): boolean {
-  if (!row.deletedStamps) return false;
-  return !findNewerStamps(row.stamps, row.deletedStamps).some(([field]) => isContentField(field));
+  return row.deletedStamps !== null && !findNewerFields(row.stamps, row.deletedStamps).some(isContentField);
 }
 
 /** Also records `deletedAt` among the stamps, so that every device agrees on the deletion time. */

@@ -6,8 +6,8 @@ import { tables } from './tables';
 const DEFAULT_KEY = '*';
 
 export function createUniformStamps(kind: RowKind, stamp: Stamp): Stamps {
-  const stamps: Stamps = {};
-  for (const field of tables[kind].fields) stamps[field] = stamp;
+  const stamps: Stamps = { ...tables[kind].template };
+  for (const field in stamps) stamps[field] = stamp;
   return stamps;
 }
 

@@ -20,6 +20,8 @@ export interface Table {
   name: string;
   fields: string[];
   columns: Column[];
+  /** Every field with an empty value. Copying it is several times faster than adding the keys one by one. */
+  template: Record<string, string>;
 }
 
 function toSnakeCase(name: string): string {
@@ -33,7 +35,8 @@ function defineTable<Kind extends RowKind>(name: string, layout: Layout<Kind>): 
       ? [{ name: toSnakeCase(field), type, field, key: null }]
       : Object.entries(type).map(([key, keyType]) => ({ name: toSnakeCase(key), type: keyType, field, key })),
   );
-  return { name, fields: Object.keys(layout), columns };
+  const fields = Object.keys(layout);
+  return { name, fields, columns, template: Object.fromEntries(fields.map((field) => [field, ''])) };
 }
 
 /** How rows map to columns, in the device's SQLite and in the server's PostgreSQL. */
@@ -123,13 +126,15 @@ export function buildFields<Kind extends RowKind>(
   stamps: Stamps,
   readColumn: (column: Column, index: number) => unknown,
 ): Row<Kind>['fields'] {
-  const fields: Record<string, unknown> = {};
-  tables[kind].columns.forEach((column, index) => {
-    if (stamps[column.field] === undefined) return;
+  const table = tables[kind];
+  const isComplete = table.fields.every((field) => field in stamps);
+  const fields: Record<string, unknown> = isComplete ? { ...table.template } : {};
+  table.columns.forEach((column, index) => {
+    if (!isComplete && stamps[column.field] === undefined) return;
     if (column.key === null) {
       fields[column.field] = readColumn(column, index);
     } else {
-      const composite = (fields[column.field] ??= {}) as Record<string, unknown>;
+      const composite = (fields[column.field] ||= {}) as Record<string, unknown>;
       composite[column.key] = readColumn(column, index);
     }
   });

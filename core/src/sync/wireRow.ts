@@ -1,3 +1,4 @@
+import { sumBy } from '../model/arrays';
 import type { Row, RowKind } from './row';
 import type { Stamps } from './stamp';
 import { decodeStamps, encodeStamps } from './stampEncoding';
@@ -26,4 +27,8 @@ export function groupWireRows(rows: readonly { kind: RowKind; wireRow: WireRow }
   const wireRows: WireRows = {};
   for (const { kind, wireRow } of rows) (wireRows[kind] ??= []).push(wireRow);
   return wireRows;
+}
+
+export function countWireRows(wireRows: WireRows): number {
+  return sumBy(Object.values(wireRows), (rows) => rows.length);
 }

@@ -1,4 +1,3 @@
-import { sumBy } from '@flashcard/core/model/arrays';
 import {
   initialPosition,
   MAX_BATCH_ROWS,
@@ -6,7 +5,7 @@ import {
   type PushResponse,
 } from '@flashcard/core/sync/protocol';
 import { rowKinds } from '@flashcard/core/sync/row';
-import type { WireRow } from '@flashcard/core/sync/wireRow';
+import { countWireRows, type WireRow } from '@flashcard/core/sync/wireRow';
 import type { FastifyInstance } from 'fastify';
 import { z } from 'zod';
 import { HttpError } from '../http/errors';
@@ -37,10 +36,7 @@ const wireRowSchema = z.custom<WireRow>(
 const pushRequestSchema = positionSchema.extend({
   rows: z
     .partialRecord(z.enum(rowKinds), z.array(wireRowSchema))
-    .refine(
-      (rows) => sumBy(Object.values(rows), (wireRows) => wireRows.length) <= MAX_BATCH_ROWS,
-      `Expected at most ${MAX_BATCH_ROWS} rows`,
-    ),
+    .refine((rows) => countWireRows(rows) <= MAX_BATCH_ROWS, `Expected at most ${MAX_BATCH_ROWS} rows`),
 });
 
 function createUnknownMarkError(): HttpError {

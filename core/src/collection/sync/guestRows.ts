@@ -76,3 +76,8 @@ export function moveGuestRows(guest: Collection, account: Collection): Promise<v
     await clearTables(guestTransaction);
   });
 }
+
+/** For a sign-in that leaves the guest's words behind. The account's own settings still win. */
+export function copyGuestSettings(guest: Collection, account: Collection): Promise<void> {
+  return guest.read((reader) => copyRows(reader, account, 'settings'));
+}

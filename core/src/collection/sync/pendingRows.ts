@@ -40,10 +40,20 @@ export function countPendingRows(reader: Reader): Promise<number> {
   return queryCount(reader, `SELECT ${counts.join(' + ')} AS count`);
 }
 
+async function findPendingKinds(reader: Reader): Promise<RowKind[]> {
+  const selects = rowKinds.map(
+    (kind) =>
+      `SELECT '${kind}' AS kind WHERE EXISTS (SELECT 1 FROM ${tables[kind].name} WHERE pending_writes > 0)`,
+  );
+  return (await reader.query<{ kind: RowKind }>(selects.join(' UNION ALL '))).map(({ kind }) => kind);
+}
+
 export async function readPendingBatch(reader: Reader, rowLimit: number): Promise<PendingRow[]> {
+  const pendingKinds = await findPendingKinds(reader);
   const batch: PendingRow[] = [];
   let batchLength = 0;
   for (const { kind, condition } of PUSH_ORDER) {
+    if (!pendingKinds.includes(kind)) continue;
     const clauses = `WHERE pending_writes > 0 AND ${condition} ORDER BY pending_writes, rowid LIMIT ? OFFSET ?`;
     for (let offset = 0; ; offset += ROWS_PER_QUERY) {
       const rows = await selectRows(reader, kind, clauses, [ROWS_PER_QUERY, offset]);

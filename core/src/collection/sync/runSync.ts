@@ -5,7 +5,7 @@ import {
   type SyncResponse,
 } from '../../sync/protocol';
 import { rowKinds } from '../../sync/row';
-import { decodeWireRow, groupWireRows } from '../../sync/wireRow';
+import { countWireRows, decodeWireRow, groupWireRows } from '../../sync/wireRow';
 import type { Collection } from '../collection';
 import type { Transaction } from '../storage/transaction';
 import { promoteGuestSettings } from './guestSettings';
@@ -84,25 +84,28 @@ async function pullPage({ collection, backend, rowLimit, signal }: SyncContext):
 // A push reports whether anything is left to pull, so a device that was up to date needs one request.
 async function exchangeRows(context: SyncContext): Promise<void> {
   const { collection, rowLimit, signal, onProgress } = context;
+  const initialPendingCount = await collection.read(countPendingRows);
+  let pushedCount = 0;
+  let pulledCount = 0;
+  // Null until the server has answered.
   let remaining: number | null = null;
-  let completedCount = 0;
   while (!signal?.aborted) {
+    // Catching up comes first, because the server sends a device that is behind its own rows back.
     const batch: PendingRow[] = remaining
       ? []
       : await collection.read((reader) => readPendingBatch(reader, rowLimit));
+    if (batch.length === 0 && remaining === 0) return;
     if (batch.length > 0) {
-      ({ remaining } = await pushBatch(context, batch));
-      completedCount += batch.length;
-    } else if (remaining !== 0) {
+      remaining = (await pushBatch(context, batch)).remaining;
+      pushedCount += batch.length;
+    } else {
       const page = await pullPage(context);
       remaining = page.remaining;
-      completedCount += Object.values(page.rows).flat().length;
-    } else {
-      return;
+      pulledCount += countWireRows(page.rows);
     }
     onProgress?.({
-      completedCount,
-      totalCount: completedCount + remaining + (await collection.read(countPendingRows)),
+      completedCount: pushedCount + pulledCount,
+      totalCount: Math.max(pushedCount, initialPendingCount) + pulledCount + remaining,
     });
   }
 }
