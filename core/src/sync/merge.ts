@@ -38,6 +38,10 @@ function replaceEntries<Entries extends Record<string, unknown>>(
   return result;
 }
 
+function mergeStamps(base: Stamps | null, incoming: Stamps): Stamps {
+  return replaceEntries(base ?? {}, incoming, findNewerFields(incoming, base));
+}
+
 /**
  * Keeps, per field, the value with the higher stamp. Commutative, associative and idempotent.
  * Returns `base` itself when `incoming` adds nothing.
@@ -51,7 +55,7 @@ export function mergeRows<Kind extends RowKind>(base: Row<Kind>, incoming: Row<K
     fields: replaceEntries(base.fields, incoming.fields, newerFields),
     stamps: replaceEntries(base.stamps, incoming.stamps, newerFields),
     deletedStamps: incoming.deletedStamps
-      ? replaceEntries(base.deletedStamps ?? {}, incoming.deletedStamps, newerDeletions)
+      ? mergeStamps(base.deletedStamps, incoming.deletedStamps)
       : base.deletedStamps,
   };
 }
