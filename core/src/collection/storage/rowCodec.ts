@@ -22,8 +22,25 @@ function getText(row: Row, field: string): string {
   return typeof value === 'string' ? value : '';
 }
 
+/** Rows inserted together share one `stamps` object, so the result for the previous row is reused. */
+function memoizeByStamps(encode: (row: Row) => unknown): (row: Row) => unknown {
+  let previous: { row: Row; value: unknown } | undefined;
+  return (row) => {
+    if (previous?.row.stamps !== row.stamps || previous.row.deletedStamps !== row.deletedStamps) {
+      previous = { row, value: encode(row) };
+    }
+    return previous.value;
+  };
+}
+
+/** An empty array becomes its JSON text, so that the empty arrays of different rows compare equal. */
+function getJsonColumnValue(row: Row, column: Column): unknown {
+  const value = getColumnValue(row, column);
+  return Array.isArray(value) && value.length === 0 ? '[]' : value;
+}
+
 const deletionColumns: ColumnEncoder[] = [
-  { name: 'updated_at', encode: (row) => getStampTime(getHighestStamp(row)) },
+  { name: 'updated_at', encode: memoizeByStamps((row) => getStampTime(getHighestStamp(row))) },
   { name: 'deleted_at', encode: getDeletedAt },
   { name: 'deleted_stamps', encode: (row) => row.deletedStamps },
 ];
@@ -31,11 +48,12 @@ const deletionColumns: ColumnEncoder[] = [
 function createEncoders(kind: RowKind, derivedColumns: ColumnEncoder[]): ColumnEncoder[] {
   return [
     { name: 'id', encode: (row) => row.id },
-    { name: 'stamps', encode: (row) => encodeStamps(kind, row.stamps) },
+    { name: 'stamps', encode: memoizeByStamps((row) => encodeStamps(kind, row.stamps)) },
     { name: 'pending_writes', encode: (row) => row.pendingWrites },
     ...tables[kind].columns.map((column) => ({
       name: column.name,
-      encode: (row: Row) => getColumnValue(row, column),
+      encode: (row: Row) =>
+        column.type === 'json' ? getJsonColumnValue(row, column) : getColumnValue(row, column),
     })),
     ...derivedColumns,
   ];

@@ -50,18 +50,44 @@ export async function getRowsById<Kind extends RowKind>(
   return rowsById;
 }
 
-// One JSON parameter crosses to the native module or worker far faster than one parameter per value.
-function encodeRows(rows: StoredRow[], columns: ColumnEncoder[]): string {
-  return JSON.stringify(rows.map((row) => columns.map((column) => column.encode(row))));
+interface EncodedRows {
+  /** One SQL expression per column, to select from `JSON_ROWS`. */
+  expressions: string[];
+  parameters: SqlValue[];
+}
+
+/** OFFSET keeps SQLite from flattening the subquery, which would serialize `value` again for each column. */
+const JSON_ROWS = '(SELECT value FROM json_each(?1) LIMIT -1 OFFSET 0)';
+
+/**
+ * JSON crosses to the native module or worker far faster than one parameter per value. A value that all
+ * `rows` share is sent and extracted once.
+ */
+function encodeRows(rows: StoredRow[], columns: ColumnEncoder[]): EncodedRows {
+  const sharedValues: unknown[] = [];
+  const varyingColumns: unknown[][] = [];
+  const expressions = columns.map((column) => {
+    const values = rows.map(column.encode);
+    return values.every((value) => value === values[0])
+      ? `?2 ->> '$[${sharedValues.push(values[0]) - 1}]'`
+      : `value ->> '$[${varyingColumns.push(values) - 1}]'`;
+  });
+  const records = JSON.stringify(rows.map((_, index) => varyingColumns.map((values) => values[index])));
+  return {
+    expressions,
+    parameters: sharedValues.length > 0 ? [records, JSON.stringify(sharedValues)] : [records],
+  };
 }
 
 export async function insertRows(reader: Reader, kind: RowKind, rows: StoredRow[]): Promise<void> {
   const columns = columnEncoders[kind];
   const names = columns.map((column) => column.name).join(', ');
-  const values = columns.map((_, index) => `value ->> '$[${index}]'`).join(', ');
-  const sql = `INSERT INTO ${tables[kind].name} (${names}) SELECT ${values} FROM json_each(?)`;
   for (const chunk of splitIntoChunks(rows, ROWS_PER_STATEMENT)) {
-    await reader.query(sql, [encodeRows(chunk, columns)]);
+    const { expressions, parameters } = encodeRows(chunk, columns);
+    await reader.query(
+      `INSERT INTO ${tables[kind].name} (${names}) SELECT ${expressions.join(', ')} FROM ${JSON_ROWS}`,
+      parameters,
+    );
   }
 }
 
@@ -73,12 +99,13 @@ export async function updateRows(reader: Reader, kind: RowKind, changes: RowChan
       ({ name, encode }) =>
         name === 'id' || chunk.some(({ before, after }) => encode(before) !== encode(after)),
     );
-    const assignments = columns.map((column, index) => `${column.name} = value ->> '$[${index}]'`).slice(1);
-    if (assignments.length === 0) continue;
+    if (columns.length === 1) continue;
     const rows = chunk.map((change) => change.after);
+    const { expressions, parameters } = encodeRows(rows, columns);
+    const [idCondition, ...assignments] = columns.map(({ name }, index) => `${name} = ${expressions[index]}`);
     await reader.query(
-      `UPDATE ${table} SET ${assignments.join(', ')} FROM json_each(?) WHERE ${table}.id = value ->> '$[0]'`,
-      [encodeRows(rows, columns)],
+      `UPDATE ${table} SET ${assignments.join(', ')} FROM ${JSON_ROWS} WHERE ${idCondition}`,
+      parameters,
     );
   }
 }
