@@ -35,7 +35,7 @@ export async function importFile(
 
   const form = guessWordbookForm(plan, await collection.read(getSettings));
   const request = {
-    ...(await createImportContent(plan, zone)),
+    ...createImportContent(plan, zone),
     target: guessTarget(plan, form, await collection.read(listWordbooks)),
     duplicatePolicy: guessDuplicatePolicy(plan),
   };

@@ -1,6 +1,5 @@
 import type { CardDraft } from '../collection/import/cardDraft';
 import { collapseWhitespace } from '../model/text';
-import { forEachInTimeSlices } from '../model/timeSlices';
 import { isKanaReading } from '../practice/readings';
 import type { TimeZone } from '../schedule/studyDay';
 import { getNoteHistory } from './anki/noteHistory';
@@ -74,24 +73,15 @@ function createDraft(mappedTable: MappedTable, row: SourceRow, tagSeparator: Reg
   };
 }
 
-/** One draft per data row of each table. */
-export async function createDrafts(
-  mappedTables: readonly MappedTable[],
-  zone: TimeZone,
-  signal?: AbortSignal,
-): Promise<CardDraft[]> {
-  const drafts: CardDraft[] = [];
+/** Yields one draft per data row, table by table. */
+export function* createDrafts(mappedTables: readonly MappedTable[], zone: TimeZone): Generator<CardDraft> {
   for (const mappedTable of mappedTables) {
     const rows = getDataRows(mappedTable);
     const tagSeparator = guessTagSeparator(mappedTable, rows);
     const termColumn = mappedTable.layout.roles.indexOf('term');
-    const addDraft = (row: SourceRow) => {
+    for (const row of rows) {
       const draft = createDraft(mappedTable, row, tagSeparator);
-      drafts.push(
-        row.ankiCards ? Object.assign(draft, getNoteHistory(row.ankiCards, termColumn, zone)) : draft,
-      );
-    };
-    await forEachInTimeSlices(rows, addDraft, signal);
+      yield row.ankiCards ? Object.assign(draft, getNoteHistory(row.ankiCards, termColumn, zone)) : draft;
+    }
   }
-  return drafts;
 }

@@ -69,16 +69,13 @@ export function selectSheet(plan: ImportPlan, sheetName: string | null): ImportP
 }
 
 /** The part of an import request that comes from the file. */
-export async function createImportContent(
+export function createImportContent(
   plan: ImportPlan,
   zone: TimeZone,
-  signal?: AbortSignal,
-): Promise<Pick<ImportRequest, 'fileName' | 'drafts' | 'omitted'>> {
+): Pick<ImportRequest, 'fileName' | 'drafts' | 'omitted'> {
   assertRowCount(countPlanRows(plan));
   const tables = getIncludedTables(plan);
-  const drafts = await createDrafts(tables, zone, signal);
-  // The tables of an Anki source interleave, whereas each sheet numbers its own rows.
-  if (plan.source.format !== 'xlsx') drafts.sort((a, b) => a.row - b.row);
+  const drafts = createDrafts(tables, zone);
   const siblingSchedules = sumBy(tables.flatMap(getDataRows), (row) =>
     countSiblingSchedules(row.ankiCards ?? []),
   );

@@ -26,7 +26,7 @@ export interface DraftGroup {
 /** Normalizes the drafts, assigns them to wordbooks and joins those that share a term key. */
 export async function groupDrafts(
   reader: Reader,
-  { drafts, target, signal }: { drafts: readonly CardDraft[]; target: ImportTarget; signal?: AbortSignal },
+  { drafts, target, signal }: { drafts: Iterable<CardDraft>; target: ImportTarget; signal?: AbortSignal },
   entries: ReportEntry[],
 ): Promise<DraftGroup[]> {
   const wordbooks = await listWordbooks(reader);

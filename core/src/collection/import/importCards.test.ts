@@ -41,7 +41,11 @@ function runImport(drafts, request = {}) {
   return collection.write((transaction) =>
     importCards(transaction, {
       fileName: 'words.csv',
-      drafts: drafts.map((draft, index) => ({ row: index + 1, ...draft })),
+      drafts: drafts.map(({ schedule = newSchedule, reviews = [], ...draft }, index) => ({
+        row: index + 1,
+        loadHistory: () => ({ schedule, reviews }),
+        ...draft,
+      })),
       target: { type: 'existing', wordbookId },
       duplicatePolicy: 'skip',
       ...request,

@@ -1,4 +1,4 @@
-import { splitIntoChunks, sumBy } from '../../model/arrays';
+import { splitIntoChunks } from '../../model/arrays';
 import { throwIfAborted } from '../../model/timeSlices';
 import type { Transaction } from '../storage/transaction';
 import { createWordbook } from '../wordbooks';
@@ -6,7 +6,7 @@ import type { CardDraft } from './cardDraft';
 import { createTagLinker } from './draftTags';
 import { groupDrafts, type DraftGroup, type ImportTarget } from './groupDrafts';
 import { saveImportJob, type ImportJob, type OmittedCounts } from './importJobs';
-import { countOutcome, type ReportEntry } from './importReport';
+import { compareEntries, countOutcome, outcomesByReason, type ReportEntry } from './importReport';
 import { insertDrafts } from './insertDrafts';
 import { matchDrafts } from './matchDrafts';
 import { updateFromDrafts } from './updateFromDrafts';
@@ -19,7 +19,7 @@ export type DuplicatePolicy = 'skip' | 'update';
 export interface ImportRequest {
   /** The title of the job in the list of past imports. */
   fileName: string;
-  drafts: readonly CardDraft[];
+  drafts: Iterable<CardDraft>;
   target: ImportTarget;
   duplicatePolicy: DuplicatePolicy;
   omitted?: OmittedCounts;
@@ -59,10 +59,11 @@ export async function importCards(transaction: Transaction, request: ImportReque
     }
   }
 
+  let reviewCount = 0;
   for (const group of groups) {
     for (const batch of splitIntoChunks(listNewDrafts(group), DRAFTS_PER_BATCH)) {
       group.wordbookId ??= await createWordbook(transaction, group.form);
-      await insertDrafts(transaction, group.wordbookId, batch, listLinks);
+      reviewCount += await insertDrafts(transaction, group.wordbookId, batch, listLinks);
       completeBatch(batch.length);
     }
   }
@@ -71,19 +72,18 @@ export async function importCards(transaction: Transaction, request: ImportReque
     id: transaction.createId(),
     fileName: request.fileName,
     createdAt: transaction.moment.time,
-    rowCount: request.drafts.length,
+    rowCount: newDrafts.length + entries.filter(({ reason }) => outcomesByReason[reason]).length,
     added: newDrafts.length,
     updated: countOutcome(entries, 'updated'),
     skipped: countOutcome(entries, 'skipped'),
     failed: countOutcome(entries, 'failed'),
-    reviewCount: sumBy(newDrafts, (draft) => draft.reviews.length),
+    reviewCount,
     bareWordCount: newDrafts.filter((draft) => draft.text.meaning === '').length,
     omitted: request.omitted ?? { siblingSchedules: 0, mediaFiles: 0 },
     wordbookIds: groups.flatMap((group) => group.wordbookId ?? []),
     isUndone: false,
   };
-  entries.sort((a, b) => a.row - b.row);
-  await saveImportJob(transaction, job, entries);
+  await saveImportJob(transaction, job, entries.sort(compareEntries));
   throwIfAborted(request.signal);
   return job;
 }

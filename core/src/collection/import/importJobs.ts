@@ -60,7 +60,7 @@ async function readJobList<Item>(reader: Reader, id: string, column: 'entries' |
   return JSON.parse(row?.list ?? '[]') as Item[];
 }
 
-/** In row order. */
+/** Failures first, then in row order. */
 export function listReportEntries(reader: Reader, jobId: string): Promise<ReportEntry[]> {
   return readJobList<ReportEntry>(reader, jobId, 'entries');
 }
@@ -73,6 +73,15 @@ function getInsertedCardIds(operations: Operation[]): string[] {
 
 export async function listAddedCardIds(reader: Reader, jobId: string): Promise<string[]> {
   return getInsertedCardIds(await readJobList<Operation>(reader, jobId, 'operations'));
+}
+
+/** The job's added cards that still have no meaning. */
+export async function listBareCardIds(reader: Reader, jobId: string): Promise<string[]> {
+  const cards = await reader.query<{ id: string }>(
+    `SELECT id FROM cards WHERE id ${IN_JSON_ARRAY} AND meaning = '' AND deleted_at IS NULL ORDER BY position`,
+    [JSON.stringify(await listAddedCardIds(reader, jobId))],
+  );
+  return cards.map((card) => card.id);
 }
 
 /** Deletes the added cards and reverts the updates. Undoing a job twice has no further effect. */

@@ -30,3 +30,9 @@ export interface ReportEntry {
 export function countOutcome(entries: readonly ReportEntry[], outcome: RowOutcome): number {
   return entries.filter((entry) => outcomesByReason[entry.reason] === outcome).length;
 }
+
+/** Failures come first, because they need the learner's attention. */
+export function compareEntries(a: ReportEntry, b: ReportEntry): number {
+  const getRank = (entry: ReportEntry) => (outcomesByReason[entry.reason] === 'failed' ? 0 : 1);
+  return getRank(a) - getRank(b) || a.row - b.row;
+}

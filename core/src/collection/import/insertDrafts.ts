@@ -2,20 +2,38 @@ import { toCardTagId } from '../../model/tag';
 import type { NewRow, Transaction } from '../storage/transaction';
 import type { NormalizedDraft } from './cardDraft';
 import type { TagLinker } from './draftTags';
-import { toImportedReview } from './normalizeHistory';
+import { normalizeSchedule, toImportedReview } from './normalizeHistory';
 
-/** Inserts one card per draft, with its tag links and reviews. */
+const COUNTER_DIGITS = 2;
+const counterSuffixes = Array.from({ length: 16 ** COUNTER_DIGITS }, (_, count) =>
+  count.toString(16).padStart(COUNTER_DIGITS, '0'),
+);
+
+/** Derives 256 ascending ids from each random one, which is faster both to generate and to index. */
+function createIdSequence(createId: () => string): () => string {
+  let prefix = '';
+  let count = 0;
+  return () => {
+    const index = count++ % counterSuffixes.length;
+    if (index === 0) prefix = createId().slice(0, -COUNTER_DIGITS);
+    return prefix + counterSuffixes[index];
+  };
+}
+
+/** Inserts one card per draft, with its tag links and reviews. Returns the number of reviews. */
 export async function insertDrafts(
   transaction: Transaction,
   wordbookId: string,
   drafts: readonly NormalizedDraft[],
   listLinks: TagLinker,
-): Promise<void> {
+): Promise<number> {
+  const createLogId = createIdSequence(transaction.createId);
   const cards: NewRow<'card'>[] = [];
   const links: NewRow<'cardTag'>[] = [];
   const logs: NewRow<'reviewLog'>[] = [];
   for (const draft of drafts) {
     const id = transaction.createId();
+    const { schedule, reviews } = draft.loadHistory();
     const fields = {
       wordbookId,
       sourceLang: draft.sourceLang,
@@ -26,21 +44,19 @@ export async function insertDrafts(
       position: draft.position,
       ankiGuid: draft.ankiGuid,
       restored: false,
-      schedule: draft.schedule,
+      schedule: normalizeSchedule(schedule),
       ...draft.text,
     };
     cards.push({ id, fields });
     for (const { tagId } of listLinks(id, draft)) {
       links.push({ id: toCardTagId(id, tagId), fields: { linked: true } });
     }
-    for (const review of draft.reviews) {
-      logs.push({
-        id: transaction.createId(),
-        fields: { review: toImportedReview(review, id), undone: false },
-      });
+    for (const review of reviews) {
+      logs.push({ id: createLogId(), fields: { review: toImportedReview(review, id), undone: false } });
     }
   }
   await transaction.insert('card', cards);
   await transaction.insert('cardTag', links);
   await transaction.insert('reviewLog', logs);
+  return logs.length;
 }

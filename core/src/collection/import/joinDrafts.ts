@@ -1,6 +1,6 @@
 import { dequal } from 'dequal/lite';
 import { joinCardText } from '../../model/joinCardText';
-import type { DraftReview, NormalizedDraft } from './cardDraft';
+import type { DraftHistory, DraftReview, NormalizedDraft } from './cardDraft';
 import type { ReportEntry } from './importReport';
 import { truncateNotes } from './normalizeText';
 
@@ -8,12 +8,18 @@ function toSiblingReview(review: DraftReview): DraftReview {
   return { ...review, mode: 'sibling', stability: null };
 }
 
-/** A schedule without a history still ranks above a new card. */
-function getLastStudyTime({ schedule }: NormalizedDraft): number {
+/** A schedule without reviews still ranks above a new card. */
+function getLastStudyTime({ schedule }: DraftHistory): number {
   return schedule.state === 'new' ? -1 : (schedule.lastReviewedAt ?? 0);
 }
 
-/** Joins two rows that share a term key. The more recently reviewed one supplies the schedule. */
+/** The more recently studied history supplies the schedule. */
+function joinHistories(first: DraftHistory, next: DraftHistory): DraftHistory {
+  const [later, earlier] = getLastStudyTime(next) > getLastStudyTime(first) ? [next, first] : [first, next];
+  return { schedule: later.schedule, reviews: [...later.reviews, ...earlier.reviews.map(toSiblingReview)] };
+}
+
+/** Joins two rows that share a term key, and reports the second one. */
 export function joinDrafts(
   first: NormalizedDraft,
   next: NormalizedDraft,
@@ -23,21 +29,18 @@ export function joinDrafts(
   const text = truncateNotes(joinCardText(first.text, next.text), (reason) =>
     entries.push({ ...entry, reason }),
   );
-  const tags = [...new Set([...first.tags, ...next.tags])];
-  const isNextLater = getLastStudyTime(next) > getLastStudyTime(first);
-  const [scheduled, other] = isNextLater ? [next, first] : [first, next];
-  const isRepeat =
-    dequal(text, first.text) &&
-    next.tags.every((tag) => first.tags.includes(tag)) &&
-    next.reviews.length === 0 &&
-    !isNextLater;
+  const newTags = next.tags.filter((tag) => !first.tags.includes(tag));
+  const nextHistory = next.loadHistory();
+  const hasHistory = nextHistory.schedule.state !== 'new' || nextHistory.reviews.length > 0;
+  const isRepeat = dequal(text, first.text) && newTags.length === 0 && !hasHistory;
   entries.push({ ...entry, reason: isRepeat ? 'repeatedRow' : 'joined', firstRow: first.row });
+
+  const history = joinHistories(first.loadHistory(), nextHistory);
   return {
     ...first,
     text,
-    tags,
-    schedule: scheduled.schedule,
+    tags: [...first.tags, ...newTags],
     suspended: first.suspended && next.suspended,
-    reviews: [...scheduled.reviews, ...other.reviews.map(toSiblingReview)],
+    loadHistory: () => history,
   };
 }

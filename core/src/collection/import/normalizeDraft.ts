@@ -3,10 +3,14 @@ import { limits } from '../../model/limits';
 import { languageTagSchema } from '../../model/primitives';
 import { newSchedule } from '../../model/schedule';
 import { truncateText } from '../../model/text';
-import type { CardDraft, NormalizedDraft } from './cardDraft';
+import type { CardDraft, DraftHistory, NormalizedDraft } from './cardDraft';
 import type { ReportEntry } from './importReport';
-import { clampCount, normalizeSchedule } from './normalizeHistory';
+import { clampCount } from './normalizeHistory';
 import { cleanName, cleanText, normalizeText, shortenName } from './normalizeText';
+
+function createEmptyHistory(): DraftHistory {
+  return { schedule: newSchedule, reviews: [] };
+}
 
 function toShortText(text: string): string {
   return truncateText(cleanText(text), limits.termLength);
@@ -51,7 +55,6 @@ export function normalizeDraft(draft: CardDraft, entries: ReportEntry[]): Normal
     ankiGuid: toShortText(draft.ankiGuid ?? '') || null,
     suspended: draft.suspended ?? false,
     position: clampCount(draft.position ?? row),
-    schedule: draft.schedule ? normalizeSchedule(draft.schedule) : newSchedule,
-    reviews: draft.reviews ?? [],
+    loadHistory: draft.loadHistory ?? createEmptyHistory,
   };
 }

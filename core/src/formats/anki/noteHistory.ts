@@ -1,4 +1,4 @@
-import type { CardDraft, DraftReview } from '../../collection/import/cardDraft';
+import type { CardDraft, DraftHistory, DraftReview } from '../../collection/import/cardDraft';
 import type { CardState, Grade, Schedule } from '../../model/schedule';
 import { estimateMemoryState, replayHistory } from '../../schedule/memory';
 import type { TimeZone } from '../../schedule/studyDay';
@@ -90,14 +90,16 @@ export function getNoteHistory(
   const termCard = termCards.find(isStudied) ?? termCards[0] ?? cards[0];
   if (!termCard) return {};
   const scheduledCard = isStudied(termCard) ? termCard : (cards.find(isStudied) ?? termCard);
-
-  let { schedule } = scheduledCard;
-  const reviews = cards.flatMap((card) => {
-    const cardReviews = parseReviews(card);
-    if (card === scheduledCard) schedule = deriveSchedule(card, cardReviews, zone);
-    if (card !== termCard) for (const review of cardReviews) review.mode = 'sibling';
-    return cardReviews;
-  });
   const { deck, suspended, position } = scheduledCard;
-  return { deck, suspended, position, schedule, reviews };
+  function loadHistory(): DraftHistory {
+    const history: DraftHistory = { schedule: scheduledCard.schedule, reviews: [] };
+    for (const card of cards) {
+      const reviews = parseReviews(card);
+      if (card === scheduledCard) history.schedule = deriveSchedule(card, reviews, zone);
+      if (card !== termCard) for (const review of reviews) review.mode = 'sibling';
+      history.reviews = history.reviews.concat(reviews);
+    }
+    return history;
+  }
+  return { deck, suspended, position, loadHistory };
 }

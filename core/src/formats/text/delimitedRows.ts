@@ -29,6 +29,7 @@ function repairMatch(_match: string, quotedCell?: string, strayCell?: string): s
 
 /** Blanks comments and escapes stray quotes, after which papaparse would consume the following rows. */
 async function repairText(text: string, dialect: Dialect, signal?: AbortSignal): Promise<string> {
+  if (!dialect.hasComments && !text.includes('"')) return text;
   const parts: string[] = [];
   let offset = 0;
   function applyRepair(match: RegExpExecArray): void {

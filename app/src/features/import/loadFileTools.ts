@@ -1,0 +1,3 @@
+export function loadFileTools() {
+  return import('./fileTools');
+}
