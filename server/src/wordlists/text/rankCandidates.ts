@@ -39,7 +39,7 @@ async function tallyLemmas(analyzer: Analyzer, sentences: Iterable<string>): Pro
 }
 
 export function isBelowLevel(analyzer: Analyzer, lemma: string, level: LearnerLevel): boolean {
-  return (analyzer.getFrequencyRank(lemma) ?? Infinity) <= KNOWN_WORD_COUNTS[level];
+  return analyzer.getFrequencyRank(lemma) <= KNOWN_WORD_COUNTS[level];
 }
 
 /** The lemmas worth learning, ordered by tf-idf: frequent in the text and rare in the language first. */
@@ -54,7 +54,7 @@ export async function rankCandidates(
   )) {
     const wordCount = counts.word + (counts.name === 0 ? counts.ambiguous : 0);
     if (wordCount === 0 || isBelowLevel(analyzer, lemma, level)) continue;
-    const rank = Math.min(analyzer.getFrequencyRank(lemma) ?? Infinity, MAX_FREQUENCY_RANK);
+    const rank = Math.min(analyzer.getFrequencyRank(lemma), MAX_FREQUENCY_RANK);
     candidates.push({ lemma, reading, sentence, score: (1 + Math.log(wordCount)) * Math.log(rank) });
   }
   return candidates.sort((a, b) => b.score - a.score);

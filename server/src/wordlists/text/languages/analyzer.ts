@@ -7,8 +7,8 @@ export interface Token {
 }
 
 export interface Analyzer {
-  /** Omits numbers, punctuation and function words. */
+  /** Omits numbers and punctuation. */
   tokenize(sentence: string): Token[];
-  /** 1 for the commonest word; null for a word that is too rare to be ranked. */
-  getFrequencyRank(lemma: string): number | null;
+  /** 1 for the commonest word; `Infinity` for a word that is too rare to be ranked. */
+  getFrequencyRank(lemma: string): number;
 }

@@ -2,6 +2,7 @@ import { Jieba } from '@node-rs/jieba';
 import { createLazyLoader } from '../../../lookup/dictionaries/loading';
 import type { Lexicon } from '../../../lookup/dictionaries/types';
 import type { Analyzer, Token } from './analyzer';
+import type { WordRanks } from './commonWords';
 
 const HAN_WORD = /^\p{Script=Han}+$/u;
 const NUMBER = /^第?[〇零一二两兩三四五六七八九十百千万萬亿億几幾]+$/;
@@ -21,7 +22,8 @@ function splitCompound(lexicon: Lexicon, compound: string): string[] {
   return compound.length > 2 ? splitCompound(lexicon, compound.slice(1)) : [];
 }
 
-export async function loadChineseAnalyzer(lexicon: Lexicon): Promise<Analyzer> {
+/** `spokenRanks` supplements the lexicon's ranks, which come from the press. */
+export async function loadChineseAnalyzer(lexicon: Lexicon, spokenRanks: WordRanks): Promise<Analyzer> {
   const segmenter = await loadSegmenter();
   return {
     tokenize: (sentence) =>
@@ -34,6 +36,7 @@ export async function loadChineseAnalyzer(lexicon: Lexicon): Promise<Analyzer> {
         })
         .filter((word) => !NUMBER.test(word))
         .map((lemma): Token => ({ lemma, kind: 'word' })),
-    getFrequencyRank: (lemma) => lexicon.getFrequencyRank(lemma),
+    getFrequencyRank: (lemma) =>
+      Math.min(lexicon.getFrequencyRank(lemma) ?? Infinity, spokenRanks.get(lemma) ?? Infinity),
   };
 }

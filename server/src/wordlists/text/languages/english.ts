@@ -1,24 +1,34 @@
 import type { EnglishLexicon } from '../../../lookup/dictionaries/types';
 import type { Analyzer, Token } from './analyzer';
 import { createCaseClassifier } from './capitalization';
-import { findPhrasalVerb } from './phrasalVerbs';
+import type { WordRanks } from './commonWords';
+import { estimatePhrasalVerbRank, findPhrasalVerb } from './phrasalVerbs';
 
 const WORD_OR_PUNCTUATION = /[\p{L}\p{N}]+(?:['’_-][\p{L}\p{N}]+)*|\S/gu;
 const ALPHABETIC_WORD = /^\p{L}[\p{L}-]{2,}$/u;
+const NUMBER_WORD =
+  /^(?:(?:zero|one|two|three|four|five|six|seven|eight|nine|ten|eleven|twelve|(?:thir|four|fif|six|seven|eigh|nine)teen|hundred|thousand|(?:m|b|tr)illion)(?:th)?|(?:twen|thir|for|fif|six|seven|eigh|nine)t(?:y|ieth|ies|y-\w+)|third|fifth|eighth|ninth|twelfth)s?$/;
+const REGULAR_INFLECTION = /(?:ed|ing|er|est)$/;
 
 /** `writtenRanks` supplements the lexicon's ranks, which come from speech. */
-export function createEnglishAnalyzer(
-  lexicon: EnglishLexicon,
-  writtenRanks: ReadonlyMap<string, number>,
-): Analyzer {
+export function createEnglishAnalyzer(lexicon: EnglishLexicon, writtenRanks: WordRanks): Analyzer {
+  /** The dictionary lists many participles, so the commonest lemma wins: "pretend" for "pretended". */
+  function findLemma(form: string): string | undefined {
+    const [likeliest, base] = lexicon.findLemmas(form);
+    if (likeliest !== form || !base || !REGULAR_INFLECTION.test(form)) return likeliest;
+    return getSpokenRank(base) <= getSpokenRank(form) ? base : form;
+  }
+
+  function getSpokenRank(lemma: string): number {
+    return lexicon.getFrequencyRank(lemma) ?? Infinity;
+  }
+
   /** A hyphenated form is a headword, a word broken at a line end, or several words. */
   function listLemmas(form: string): string[] {
-    if (!ALPHABETIC_WORD.test(form) || lexicon.isFunctionWord(form)) return [];
-    const [lemma] = lexicon.findLemmas(form);
+    if (!ALPHABETIC_WORD.test(form) || NUMBER_WORD.test(form) || lexicon.isFunctionWord(form)) return [];
+    const lemma = findLemma(form) ?? findLemma(form.replaceAll('-', ''));
     if (lemma) return [lemma];
-    if (!form.includes('-')) return [];
-    const [joinedLemma] = lexicon.findLemmas(form.replaceAll('-', ''));
-    return joinedLemma ? [joinedLemma] : form.split('-').flatMap(listLemmas);
+    return form.includes('-') ? form.split('-').flatMap(listLemmas) : [];
   }
 
   return {
@@ -33,9 +43,9 @@ export function createEnglishAnalyzer(
         return lemmas.map((lemma) => ({ lemma, kind }));
       });
     },
-    getFrequencyRank(lemma) {
-      const rank = Math.min(lexicon.getFrequencyRank(lemma) ?? Infinity, writtenRanks.get(lemma) ?? Infinity);
-      return Number.isFinite(rank) ? rank : null;
-    },
+    getFrequencyRank: (lemma) =>
+      lemma.includes(' ')
+        ? estimatePhrasalVerbRank(lemma)
+        : Math.min(getSpokenRank(lemma), writtenRanks.get(lemma) ?? Infinity),
   };
 }

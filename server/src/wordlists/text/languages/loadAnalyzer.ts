@@ -4,7 +4,7 @@ import type { Analyzer } from './analyzer';
 import { loadChineseAnalyzer } from './chinese';
 import { getCommonWordRanks } from './commonWords';
 import { createEnglishAnalyzer } from './english';
-import { createGenericAnalyzer } from './generic';
+import { loadGenericAnalyzer } from './generic';
 import { loadJapaneseAnalyzer } from './japanese';
 
 export async function loadAnalyzer(dictionaries: Dictionaries, language: Language): Promise<Analyzer> {
@@ -14,10 +14,10 @@ export async function loadAnalyzer(dictionaries: Dictionaries, language: Languag
       return createEnglishAnalyzer(await dictionaries.loadEnglishLexicon(), ranks);
     case 'zh-Hans':
     case 'zh-Hant':
-      return loadChineseAnalyzer(await dictionaries.loadChineseLexicon());
+      return loadChineseAnalyzer(await dictionaries.loadChineseLexicon(), ranks);
     case 'ja':
       return loadJapaneseAnalyzer(ranks);
     default:
-      return createGenericAnalyzer(language, (lemma) => ranks.get(lemma) ?? null);
+      return loadGenericAnalyzer(language, ranks);
   }
 }

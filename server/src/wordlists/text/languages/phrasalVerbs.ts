@@ -1,35 +1,37 @@
 import type { EnglishLexicon } from '../../../lookup/dictionaries/types';
+import {
+  ADVERBIAL_PARTICLES,
+  AMBIGUOUS_PARTICLES,
+  AUXILIARIES,
+  DETERMINERS,
+  ELEMENTARY_PHRASAL_VERBS,
+  LINKING_WORDS,
+  OBJECT_PRONOUNS,
+  TRANSITIVE_IDIOMS,
+} from './phrasalVerbData';
 
-const createWordSet = (words: string) => new Set(words.split(' '));
+const ELEMENTARY_RANK = 500;
+const DEFAULT_RANK = 6000;
 
-const ADVERBIAL_PARTICLES = createWordSet('up down out off away back apart aside forward forth together');
-/** After most verbs these begin a prepositional phrase: "lived in Paris". */
-const AMBIGUOUS_PARTICLES = createWordSet(
-  'in on over around round along through across about by into upon after for with',
-);
-const OBJECT_PRONOUNS = createWordSet(
-  'me you him her it us them this that myself yourself himself herself itself ourselves themselves things everything something',
-);
-const DETERMINERS = createWordSet('a an the my your his her its our their this that these those every no');
-const NOUN_MARKERS = createWordSet('a an the my your his its our their every no');
-const LINKING_WORDS = createWordSet('and but or because until before after when for to with at in');
-const COPULAS = createWordSet('be have do');
-
-function endsPhrase(form: string | undefined): boolean {
-  return form === undefined || !/[\p{L}\p{N}"“‘$]/u.test(form) || LINKING_WORDS.has(form);
+/** The frequency lists hold single words only. */
+export function estimatePhrasalVerbRank(term: string): number {
+  return ELEMENTARY_PHRASAL_VERBS.has(term) ? ELEMENTARY_RANK : DEFAULT_RANK;
 }
 
-/** The particles that may belong to a verb, longest first, given the forms that follow it. */
-function listParticles([first = '', second, third, fourth]: string[]): string[] {
-  if (ADVERBIAL_PARTICLES.has(first)) return [`${first} ${second}`, first];
-  if (AMBIGUOUS_PARTICLES.has(first)) return [`${first} ${second}`, first];
-  if (second === undefined) return [];
-  if (OBJECT_PRONOUNS.has(first)) {
-    if (ADVERBIAL_PARTICLES.has(second) || (AMBIGUOUS_PARTICLES.has(second) && endsPhrase(third)))
-      return [second];
-  }
-  if (third && DETERMINERS.has(first) && ADVERBIAL_PARTICLES.has(third) && endsPhrase(fourth)) return [third];
-  return [];
+function endsPhrase(form: string): boolean {
+  return !/[\p{L}\p{N}"“‘$]/u.test(form) || LINKING_WORDS.has(form);
+}
+
+function isParticle(form: string, nextForm: string): boolean {
+  return ADVERBIAL_PARTICLES.has(form) || (AMBIGUOUS_PARTICLES.has(form) && endsPhrase(nextForm));
+}
+
+/** The particles that may belong to `verb`, longest first, given the forms that follow it. */
+function listParticles(verb: string, [first = '', second = '', third = '', fourth = '']: string[]): string[] {
+  if (isParticle(first, second) || TRANSITIVE_IDIOMS.has(`${verb} ${first}`))
+    return [`${first} ${second}`, first];
+  if (OBJECT_PRONOUNS.has(first) && isParticle(second, third)) return [second];
+  return DETERMINERS.has(first) && ADVERBIAL_PARTICLES.has(third) && endsPhrase(fourth) ? [third] : [];
 }
 
 /**
@@ -37,10 +39,14 @@ function listParticles([first = '', second, third, fourth]: string[]): string[] 
  * plan up". `forms` holds the lower-case words and punctuation marks of one sentence.
  */
 export function findPhrasalVerb(lexicon: EnglishLexicon, forms: string[], index: number): string | undefined {
-  const particles = listParticles(forms.slice(index + 1, index + 5));
-  if (particles.length === 0 || NOUN_MARKERS.has(forms[index - 1] ?? '')) return undefined;
-  const verbs = lexicon.findLemmas(forms[index] ?? '').filter((verb) => !COPULAS.has(verb));
-  return particles
-    .flatMap((particle) => verbs.map((verb) => `${verb} ${particle}`))
+  const nextForms = forms.slice(index + 1, index + 5);
+  const hasParticle = nextForms.some(
+    (form) => ADVERBIAL_PARTICLES.has(form) || AMBIGUOUS_PARTICLES.has(form),
+  );
+  if (!hasParticle || DETERMINERS.has(forms[index - 1] ?? '')) return undefined;
+  return lexicon
+    .findLemmas(forms[index] ?? '')
+    .filter((verb) => !AUXILIARIES.has(verb))
+    .flatMap((verb) => listParticles(verb, nextForms).map((particle) => `${verb} ${particle}`.trim()))
     .find((term) => lexicon.isPhrasalVerb(term));
 }
