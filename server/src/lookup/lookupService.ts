@@ -1,9 +1,11 @@
-import type { Capabilities, LookupRequest, LookupResult } from '@flashcard/core/model/lookup';
+import { setImmediate as yieldToEventLoop } from 'node:timers/promises';
+import type { Capabilities, LookupRequest, LookupResult, ModelStatus } from '@flashcard/core/model/lookup';
 import { createCacheKey, type EntryCache } from './cache/entryCache';
 import type { Dictionaries, DictionaryRequest } from './dictionaries/types';
 import { createEntryLoader } from './entry/entryLoader';
 import { mergeEntry } from './entry/mergeEntry';
 import type { ModelEntry } from './entry/modelEntry';
+import { selectHomograph } from './entry/selectHomograph';
 import type { LanguageModel, ModelCall } from './model/languageModel';
 import { normalizeRequest } from './normalizeRequest';
 
@@ -19,7 +21,7 @@ export interface LookupService {
   lookUpCached(requests: DictionaryRequest[]): Promise<LookupResult[]>;
 }
 
-interface LookupServiceOptions {
+export interface LookupServiceOptions {
   dictionaries: Pick<Dictionaries, 'lookUp' | 'credits'>;
   model: LanguageModel | null;
   entryCache: EntryCache;
@@ -31,6 +33,15 @@ export function createLookupService({
   entryCache,
 }: LookupServiceOptions): LookupService {
   const loadEntry = model && createEntryLoader(model, entryCache);
+
+  async function createFinalResult(
+    request: DictionaryRequest,
+    result: LookupResult,
+    entry: ModelEntry,
+    status: ModelStatus,
+  ) {
+    return mergeEntry(await selectHomograph(dictionaries, request, result, entry), entry, status);
+  }
 
   return {
     capabilities: { hasModel: model !== null, dictionaries: dictionaries.credits },
@@ -51,28 +62,26 @@ export function createLookupService({
         },
       });
       // A failure does not retract the fields that the client has received.
-      return mergeEntry(
-        answer.result,
-        status === 'complete' ? entry : { ...entry, ...deliveredEntry },
-        status,
-      );
+      const finalEntry = status === 'complete' ? entry : { ...entry, ...deliveredEntry };
+      return createFinalResult(request, answer.result, finalEntry, status);
     },
 
     async lookUpCached(requests) {
       const lookups = [];
       for (const request of requests) {
+        await yieldToEventLoop();
         const { result } = await dictionaries.lookUp(request);
         const isCacheable = model && !request.sentence;
-        lookups.push({
-          result,
-          key: isCacheable ? createCacheKey(model.name, normalizeRequest(request, result)) : null,
-        });
+        const key = isCacheable ? createCacheKey(model.name, normalizeRequest(request, result)) : null;
+        lookups.push({ request, result, key });
       }
       const entries = await entryCache.readEntries(lookups.flatMap(({ key }) => key ?? []));
-      return lookups.map(({ result, key }) => {
-        const entry = key && entries.get(key);
-        return entry ? mergeEntry(result, entry, 'complete') : result;
-      });
+      return Promise.all(
+        lookups.map(({ request, result, key }) => {
+          const entry = key && entries.get(key);
+          return entry ? createFinalResult(request, result, entry, 'complete') : result;
+        }),
+      );
     },
   };
 }

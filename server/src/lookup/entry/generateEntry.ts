@@ -36,8 +36,8 @@ export async function generateEntry(model: LanguageModel, task: EntryTask): Prom
         const entry = parsePartialEntry(reply, request);
         if (entry.meanings?.length === 0) {
           // Stops early: the schema would make the model invent examples for an unknown word.
-          if (answer.senses.length === 0) return { meanings: [] };
-          throw new ModelError('invalid', 'The reply has no meanings for a dictionary word');
+          if (answer.senses.length === 0 && meaningText.length === 0) return { meanings: [] };
+          throw new ModelError('invalid', 'The reply has no meanings for a known word');
         }
         reportProgress(entry);
       }

@@ -13,8 +13,13 @@ const REQUIRED_FIELDS = ['headword', 'meanings', 'nuance', 'examples'] as const;
 
 export type LanguagePair = Pick<LookupRequest, 'sourceLang' | 'targetLang'>;
 
+/** Text without a letter or digit, such as the placeholder "...", counts as empty. */
+function normalizeText(text: string): string {
+  return /[\p{L}\p{N}]/u.test(text) ? collapseWhitespace(text) : '';
+}
+
 function normalizeList(items: string[]): string[] {
-  return [...new Set(items.map(collapseWhitespace))].filter(Boolean);
+  return [...new Set(items.map(normalizeText))].filter(Boolean);
 }
 
 function assertScript(field: string, language: Language | undefined, text: string): void {
@@ -25,8 +30,8 @@ function assertScript(field: string, language: Language | undefined, text: strin
 function normalizeExamples(examples: Example[], isMonolingual: boolean): Example[] {
   return examples
     .map(({ src, tgt }) => ({
-      src: collapseWhitespace(src),
-      tgt: isMonolingual ? '' : collapseWhitespace(tgt),
+      src: normalizeText(src),
+      tgt: isMonolingual ? '' : normalizeText(tgt),
     }))
     .filter(({ src, tgt }) => src && (tgt || isMonolingual));
 }
@@ -39,7 +44,7 @@ function validateFields(value: unknown, pair: LanguagePair): ModelEntry {
 
   if (entry.sourceLang) entry.sourceLang = source?.tag;
   for (const field of ['headword', 'phonetic', 'grammar', 'nuance'] as const) {
-    entry[field] &&= collapseWhitespace(entry[field]);
+    entry[field] &&= normalizeText(entry[field]);
   }
   for (const field of ['pos', 'meanings'] as const) entry[field] &&= normalizeList(entry[field]);
   for (const field of ['synonyms', 'antonyms'] as const) {
@@ -61,7 +66,9 @@ function validateFields(value: unknown, pair: LanguagePair): ModelEntry {
 
 /** Returns an empty object for text that is not the start of a JSON object. */
 export function parseJsonPrefix(text: string, allowedPartials: number): unknown {
-  return text.trimStart().startsWith('{') ? parsePartialJson(text, allowedPartials) : {};
+  if (!text.trimStart().startsWith('{')) return {};
+  // partial-json stops at an empty array that contains whitespace, which llama.cpp's grammar permits.
+  return parsePartialJson(text.replace(/\[\s+\]/g, '[]'), allowedPartials);
 }
 
 /** The fields whose values are closed in the reply so far. Throws if one of them is invalid. */

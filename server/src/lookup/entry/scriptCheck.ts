@@ -5,9 +5,12 @@ import type { Language } from '@flashcard/core/model/languageTable';
 const MIN_WORD_SHARE = 0.3;
 /** A Japanese phrase with more Han characters than this contains kana; a Chinese one does not. */
 const MAX_JAPANESE_LENGTH_WITHOUT_KANA = 12;
+const MAX_KANA_PER_CHINESE_CHARACTER = 0.4;
 /** Acronyms and brand names, such as DNA and iPhone, are written in Latin letters in any language. */
 const INTERNATIONAL_WORD = /^\w+[A-Z]\w*$/;
-const KANA = /[\p{Script=Hiragana}\p{Script=Katakana}]/u;
+const QUOTATION = /"[^"]*"|“[^”]*”|«[^»]*»|「[^」]*」|『[^』]*』/g;
+const LETTER = /\p{L}/u;
+const KANA = /[\p{Script=Hiragana}\p{Script=Katakana}]/gu;
 const HAN = /\p{Script=Han}/gu;
 // Frequent characters that only one of the two Chinese scripts uses.
 const SIMPLIFIED =
@@ -25,20 +28,27 @@ function countMatches(text: string, pattern: RegExp): number {
 function usesOtherHanScript(language: Language, text: string): boolean {
   if (language.tag === 'ja') {
     const isTooLong = (phrase: string) => countMatches(phrase, HAN) > MAX_JAPANESE_LENGTH_WITHOUT_KANA;
-    return !KANA.test(text) && text.split(/[\n、・;；]/).some(isTooLong);
+    return countMatches(text, KANA) === 0 && text.split(/[\n、・;；]/).some(isTooLong);
   }
+  if (!language.scripts.includes('Hani')) return false;
+  if (countMatches(text, KANA) > countMatches(text, HAN) * MAX_KANA_PER_CHINESE_CHARACTER) return true;
   const simplifiedExcess = countMatches(text, SIMPLIFIED) - countMatches(text, TRADITIONAL);
-  if (language.tag === 'zh-Hans') return simplifiedExcess < 0;
-  return language.tag === 'zh-Hant' && simplifiedExcess > 0;
+  return language.tag === 'zh-Hans' ? simplifiedExcess < 0 : simplifiedExcess > 0;
+}
+
+function findWords(text: string): string[] {
+  return Array.from(wordSegmenter.segment(text), ({ segment }) => segment).filter(
+    (word) => LETTER.test(word) && !INTERNATIONAL_WORD.test(word),
+  );
 }
 
 /** Compares scripts only: it cannot distinguish French from English. Text without words passes. */
 export function isWrittenIn(language: Language, text: string): boolean {
-  const words = Array.from(wordSegmenter.segment(text), ({ segment }) => segment).filter(
-    (word) => /\p{L}/u.test(word) && !INTERNATIONAL_WORD.test(word),
-  );
+  const unquotedText = text.replace(QUOTATION, ' ');
+  const prose = LETTER.test(unquotedText) ? unquotedText : text;
+  const words = findWords(prose);
   const matchCount = words.filter((word) => containsScriptOf(language, word)).length;
-  return matchCount >= words.length * MIN_WORD_SHARE && !usesOtherHanScript(language, text);
+  return matchCount >= words.length * MIN_WORD_SHARE && !usesOtherHanScript(language, prose);
 }
 
 /** Kana for Japanese; otherwise the Latin and Greek letters of IPA, pinyin and Jyutping. */

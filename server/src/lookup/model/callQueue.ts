@@ -4,8 +4,8 @@ import type { ModelConfig } from './modelConfig';
 import { ModelError } from './modelError';
 
 /** Background calls are refused first, so that they cannot fill the queue. */
-export const FOREGROUND = { priority: 1, maxQueueSize: 64 };
-export const BACKGROUND = { priority: 0, maxQueueSize: 32 };
+const FOREGROUND = { priority: 1, maxQueueSize: 64 };
+const BACKGROUND = { priority: 0, maxQueueSize: 32 };
 
 export interface QueuedCall {
   isBackground: boolean;

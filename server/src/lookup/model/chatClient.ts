@@ -37,13 +37,19 @@ function createOpenAiClient({ url, apiKey }: ModelConfig): OpenAI {
   });
 }
 
+/** Escapes chat template markers such as <|im_end|> and [/INST], which servers parse as control tokens. */
+function serializeInput(input: object): string {
+  return JSON.stringify(input)
+    .replace(/</g, '\\u003c')
+    .replace(/\[(?=[/A-Z])/g, '\\u005b');
+}
+
 function createRequestBody(modelName: string, prompt: Prompt) {
   const body: OpenAI.ChatCompletionCreateParamsStreaming = {
     model: modelName,
     messages: [
       { role: 'system', content: prompt.instructions },
-      // Servers tokenize chat template markers such as <|im_end|> in a message as control tokens.
-      { role: 'user', content: JSON.stringify(prompt.input).replaceAll('<', '\\u003c') },
+      { role: 'user', content: serializeInput(prompt.input) },
     ],
     stream: true,
     max_tokens: prompt.maxTokens,
@@ -76,18 +82,18 @@ export function createChatClient(config: ModelConfig): ChatClient {
       );
     }, config.timeoutMs);
     const requestSignal = AbortSignal.any([signal, idleController.signal]);
+    const maxLength = prompt.maxTokens * MAX_CHARACTERS_PER_TOKEN;
     let text = '';
-    let finishReason: string | null = null;
+    let isTruncated = false;
     try {
       const body = createRequestBody(config.name, prompt);
       for await (const chunk of await client.chat.completions.create(body, { signal: requestSignal })) {
         idleTimer.refresh();
         const [choice] = chunk.choices;
         text += choice?.delta.content ?? '';
-        const isTooLong = text.length > prompt.maxTokens * MAX_CHARACTERS_PER_TOKEN;
-        finishReason = isTooLong ? 'length' : (choice?.finish_reason ?? finishReason);
-        if (isTooLong) break;
         if (choice?.delta.content) yield text;
+        isTruncated = choice?.finish_reason === 'length' || text.length > maxLength;
+        if (isTruncated) break;
       }
     } catch (error) {
       requestSignal.throwIfAborted();
@@ -97,6 +103,6 @@ export function createChatClient(config: ModelConfig): ChatClient {
     }
     // The library ends an aborted stream without an error.
     requestSignal.throwIfAborted();
-    if (finishReason !== 'stop') throw new ModelError('invalid', 'The reply was truncated');
+    if (isTruncated) throw new ModelError('invalid', 'The reply was truncated');
   };
 }

@@ -10,7 +10,7 @@ export class ModelError extends HttpError {
     override readonly code: ModelErrorCode,
     message: string,
   ) {
-    super(STATUS_CODES[code], code, message, { code });
+    super(STATUS_CODES[code], code, message);
   }
 }
 
