@@ -32,6 +32,10 @@ export async function runServer(services: Pick<ServerServices, 'config' | 'store
   const server = await createServer({ ...services, dictionaries, modelConfig, logger, getTime: Date.now });
   scheduleMaintenance(server, stores, Date.now);
   await startListening(server, config);
+  // Indexing in the background spares the first lookup the wait.
+  dictionaries
+    .loadEnglishLexicon()
+    .catch((error: unknown) => logger.error({ err: error }, 'Indexing English failed'));
 
   closeWithGrace({ delay: SHUTDOWN_TIMEOUT_MS, logger }, async ({ err }) => {
     if (err) logger.fatal({ err }, 'Uncaught error');

@@ -37,6 +37,7 @@ export async function startServerProcess(nodeArguments: string[], environment: R
 
   return {
     origin,
+    pid: child.pid,
     output,
     /** Resolves to the exit code, or to null if the signal killed the process. */
     stop(signal: NodeJS.Signals = 'SIGTERM') {
