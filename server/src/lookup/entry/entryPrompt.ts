@@ -31,8 +31,7 @@ const PARTS_OF_SPEECH = [
   'numeral',
   'particle',
   'interjection',
-  'idiom',
-  'phrase',
+  'expression',
 ];
 
 /** Constrains generation. Fields stream in this order, so those that a card needs come first. */

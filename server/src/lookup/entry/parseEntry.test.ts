@@ -53,6 +53,11 @@ test.each([
   expect(() => parseWithFields(fields)).toThrow(ModelError);
 });
 
+test('accepts a headword in the other Chinese script', () => {
+  const fields = { headword: '銀行', examples: [{ src: '我去銀行。', tgt: '銀行に行く。' }] };
+  expect(parseWithFields(fields, { sourceLang: 'zh-Hans', targetLang: 'ja' })).toMatchObject(fields);
+});
+
 test('drops synonyms that are blank, repeated or in the wrong script', () => {
   expect(parseWithFields({ synonyms: ['brief', '', ' brief', '短い'] }).synonyms).toEqual(['brief']);
 });

@@ -1,5 +1,5 @@
 import { Allow, parse as parsePartialJson } from 'partial-json';
-import { findLanguage } from '@flashcard/core/model/languages';
+import { containsScriptOf, findLanguage } from '@flashcard/core/model/languages';
 import type { Language } from '@flashcard/core/model/languageTable';
 import type { LookupRequest } from '@flashcard/core/model/lookup';
 import type { Example } from '@flashcard/core/model/primitives';
@@ -11,7 +11,7 @@ import { isPhoneticNotationOf, isWrittenIn } from './scriptCheck';
 
 const REQUIRED_FIELDS = ['headword', 'meanings', 'nuance', 'examples'] as const;
 
-export type LanguagePair = Pick<LookupRequest, 'sourceLang' | 'targetLang'>;
+type LanguagePair = Pick<LookupRequest, 'sourceLang' | 'targetLang'>;
 
 /** Text without a letter or digit, such as the placeholder "...", counts as empty. */
 function normalizeText(text: string): string {
@@ -54,11 +54,12 @@ function validateFields(value: unknown, pair: LanguagePair): ModelEntry {
   if (entry.phonetic && source && !isPhoneticNotationOf(source, entry.phonetic)) entry.phonetic = '';
 
   const { headword = '', meanings = [], nuance = '', examples = [] } = entry;
-  assertScript('headword', source, headword);
+  // A learner of Simplified Chinese may look up a Traditional headword, and the reverse.
+  if (source && !containsScriptOf(source, headword)) assertScript('headword', source, headword);
   assertScript('meanings', target, meanings.join('\n'));
   assertScript('nuance', target, nuance);
   for (const { src, tgt } of examples) {
-    assertScript('examples.src', source, src);
+    assertScript('examples.src', source, src.replaceAll(headword, ''));
     assertScript('examples.tgt', target, tgt);
   }
   return entry;

@@ -18,7 +18,7 @@ export interface Prompt<Reply = unknown> {
 }
 
 /** Yields the accumulated reply after each chunk. Throws a `ModelError` or `signal.reason`. */
-export type ChatClient = (prompt: Prompt, signal: AbortSignal) => AsyncIterable<string>;
+type ChatClient = (prompt: Prompt, signal: AbortSignal) => AsyncIterable<string>;
 
 function createOpenAiClient({ url, apiKey }: ModelConfig): OpenAI {
   const headers = {
