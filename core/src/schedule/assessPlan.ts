@@ -1,4 +1,5 @@
 import { limits } from '../model/limits';
+import { createTimeSlicer } from '../model/timeSlices';
 import type { ExamPlan } from '../model/wordbook';
 import type { DailyShare } from './dailyShare';
 import { forecastPlan, type Forecast, type ForecastInputs } from './forecast';
@@ -27,10 +28,15 @@ function isSufficient({ recall, uncoveredCount }: Forecast): boolean {
   return uncoveredCount === 0 && recall.expected >= SUFFICIENT_RECALL;
 }
 
-/** Yields to the event loop first, so that a series of forecasts does not block the interface. */
-async function forecastInNewTask(inputs: ForecastInputs, plan: ExamPlan): Promise<Forecast> {
-  await new Promise((resolve) => setTimeout(resolve, 0));
-  return forecastPlan(inputs, plan);
+type Forecaster = (changes: Partial<ExamPlan>) => Promise<Forecast>;
+
+/** Forecasts variants of `plan` in time slices, so that a search does not block the interface. */
+function createForecaster(inputs: ForecastInputs, plan: ExamPlan): Forecaster {
+  const yieldIfDue = createTimeSlicer();
+  return async (changes) => {
+    await yieldIfDue();
+    return forecastPlan(inputs, { ...plan, ...changes });
+  };
 }
 
 /** Binary search for the smallest integer in (`failing`, `max`] that `passes`. */
@@ -49,15 +55,19 @@ async function findSmallestPassing(
   return high;
 }
 
-async function findTimeShortfall(inputs: ForecastInputs, plan: ExamPlan): Promise<Shortfall> {
+async function findTimeShortfall(
+  forecastWith: Forecaster,
+  plan: ExamPlan,
+  today: number,
+): Promise<Shortfall> {
   const isSufficientWith = async (changes: Partial<ExamPlan>) =>
-    isSufficient(await forecastInNewTask(inputs, { ...plan, ...changes, isExemptFromLimits: true }));
+    isSufficient(await forecastWith({ ...changes, isExemptFromLimits: true }));
   const stepCount = await findSmallestPassing(
     Math.floor(plan.minutesPerDay / PLAN_MINUTES_STEP),
     limits.maxPlanMinutes / PLAN_MINUTES_STEP,
     (count) => isSufficientWith({ minutesPerDay: count * PLAN_MINUTES_STEP }),
   );
-  const examDay = await findSmallestPassing(plan.examDay, getStudyDay(inputs.moment) + MAX_PLAN_DAYS, (day) =>
+  const examDay = await findSmallestPassing(plan.examDay, today + MAX_PLAN_DAYS, (day) =>
     isSufficientWith({ examDay: day }),
   );
   return { cause: 'time', minutesPerDay: stepCount && stepCount * PLAN_MINUTES_STEP, examDay };
@@ -65,10 +75,9 @@ async function findTimeShortfall(inputs: ForecastInputs, plan: ExamPlan): Promis
 
 /** The forecast of `plan`, and what would make it suffice if it does not. */
 export async function assessPlan(inputs: ForecastInputs, plan: ExamPlan): Promise<PlanAssessment> {
-  const forecast = await forecastInNewTask(inputs, plan);
-  const unlimited = plan.isExemptFromLimits
-    ? forecast
-    : await forecastInNewTask(inputs, { ...plan, isExemptFromLimits: true });
+  const forecastWith = createForecaster(inputs, plan);
+  const forecast = await forecastWith({});
+  const unlimited = plan.isExemptFromLimits ? forecast : await forecastWith({ isExemptFromLimits: true });
   const isLimited =
     unlimited.uncoveredCount < forecast.uncoveredCount ||
     unlimited.recall.expected - forecast.recall.expected >= MIN_EXEMPTION_GAIN ||
@@ -76,7 +85,9 @@ export async function assessPlan(inputs: ForecastInputs, plan: ExamPlan): Promis
 
   let shortfall: Shortfall | null = null;
   if (inputs.newCardCount + inputs.studiedCardCount > 0 && !isSufficient(forecast)) {
-    shortfall = isSufficient(unlimited) ? { cause: 'limits' } : await findTimeShortfall(inputs, plan);
+    shortfall = isSufficient(unlimited)
+      ? { cause: 'limits' }
+      : await findTimeShortfall(forecastWith, plan, getStudyDay(inputs.moment));
   }
   return { ...forecast, unlimitedShare: isLimited ? unlimited.peakShare : null, shortfall };
 }

@@ -1,5 +1,5 @@
 import { sumBy } from '../model/arrays';
-import { AGAIN, GOOD, HARD, newSchedule, type Grade } from '../model/schedule';
+import { AGAIN, EASY, GOOD, HARD, newSchedule, type Grade } from '../model/schedule';
 import type { ExamPlan } from '../model/wordbook';
 import { getDailyShare, type DailyLimits, type DailyShare } from './dailyShare';
 import { getQuasiRandom } from './fuzz';
@@ -13,7 +13,8 @@ import type { StudyPace } from './studyPace';
 export const FORECAST_SAMPLE_SIZE = 60;
 const MAX_STEP_COUNT = 45;
 
-const HARD_PASS_FRACTION = 0.15;
+const HARD_PASS_FRACTION = 0.2;
+const EASY_PASS_FRACTION = 0.15;
 /** Half the width of the range, in log-odds. It allows for a memory that differs from the model's. */
 const RANGE_LOG_ODDS = 1;
 
@@ -45,9 +46,11 @@ interface SampleCard extends ScheduledCard {
 function createGradeSampler(): (passRate: number) => Grade {
   let drawCount = 0;
   return (passRate) => {
-    const draw = getQuasiRandom(0.5, drawCount++);
-    if (draw >= passRate) return AGAIN;
-    return draw < passRate * HARD_PASS_FRACTION ? HARD : GOOD;
+    // Uniform in [0, 1) for a pass.
+    const quantile = getQuasiRandom(0.5, drawCount++) / passRate;
+    if (quantile >= 1) return AGAIN;
+    if (quantile >= 1 - HARD_PASS_FRACTION) return HARD;
+    return quantile < EASY_PASS_FRACTION ? EASY : GOOD;
   };
 }
 

@@ -94,24 +94,32 @@ function answerLearningCard({ card, grade }: Answer): Transition {
   }
 }
 
-function answerRelearningCard({ card, grade, scheduler, memory, retentionOffset }: Answer): Transition {
+/** Every grade uses the difficulty before the answer, so that a better grade never waits less. */
+function getFsrsInterval({ card, memory, retentionOffset }: Answer): number {
+  const { difficulty } = getMemoryState(card.schedule);
+  return getModelInterval({ stability: memory.stability, difficulty }, retentionOffset);
+}
+
+function answerRelearningCard(answer: Answer): Transition {
+  const { card, grade, scheduler } = answer;
   const { intervalDays } = card.schedule;
   if (grade === AGAIN || grade === HARD) return toRelearningStep(intervalDays);
-  return toReview(scheduler === 'fsrs' ? getModelInterval(memory, retentionOffset) : intervalDays);
+  return toReview(scheduler === 'fsrs' ? getFsrsInterval(answer) : intervalDays);
 }
 
 function answerReviewCard(answer: Answer): Transition {
-  const { card, grade, scheduler, memory, retentionOffset, moment, elapsedDays } = answer;
+  const { card, grade, scheduler, moment, elapsedDays } = answer;
   const { intervalDays, ease, dueDay, reps } = card.schedule;
   if (grade === AGAIN) return toRelearningStep(intervalDays * LAPSE_FACTOR);
-  if (scheduler === 'fsrs')
-    return toReview(applyFuzz(getModelInterval(memory, retentionOffset), card.id, reps));
 
   const factor = grade === HARD ? HARD_FACTOR : ease * (grade === EASY ? EASY_BONUS : 1);
   const isEarly = dueDay !== null && dueDay > getStudyDay(moment);
   // An early pass proves only the days that have elapsed, so only those are multiplied.
   const provenDays = isEarly ? Math.min(elapsedDays, intervalDays) : intervalDays;
-  return toReview(Math.max(intervalDays, applyFuzz(provenDays * factor, card.id, reps)));
+  const sm2Days = Math.max(intervalDays, applyFuzz(provenDays * factor, card.id, reps));
+  if (scheduler === 'sm2') return toReview(sm2Days);
+  const modelDays = applyFuzz(getFsrsInterval(answer), card.id, reps);
+  return toReview(isEarly ? Math.min(modelDays, sm2Days) : modelDays);
 }
 
 const answerHandlers = {

@@ -4,6 +4,7 @@ import { getStudyDay, type Moment } from './studyDay';
 
 /** A card above this recall probability is not reviewed before it is due, however much time is spare. */
 const MAX_EARLY_RECALL = 0.97;
+const DISTANT_EXAM_DAYS = 90;
 
 export type PrioritySchedule = Pick<
   Schedule,
@@ -32,8 +33,9 @@ function getReviewPriority(schedule: PrioritySchedule, examDay: number, moment: 
     failureRate * getRecallProbability(relearned.stability, daysLeft) -
     getRecallProbability(memory.stability, elapsedDays + daysLeft);
   const expectedAnswerCount = 1 + failureRate;
-  // A well-remembered card offers much the same gain later, so the square root ranks it lower now.
-  return (gain / expectedAnswerCount) * Math.sqrt(failureRate);
+  // A well-remembered card offers much the same gain later, so it ranks lower while the exam is far away.
+  const urgency = (failureRate ** 2 / Math.max(1, elapsedDays)) ** Math.min(1, daysLeft / DISTANT_EXAM_DAYS);
+  return (gain / expectedAnswerCount) * urgency;
 }
 
 export function compareByPriority(a: { priority: number }, b: { priority: number }): number {
