@@ -31,14 +31,17 @@ export function createNewSchedules(count: number): Schedule[] {
   return Array.from({ length: count }, () => newSchedule);
 }
 
-/** Adds one card per schedule and returns their ids in the same order. */
+/** Adds one card per schedule, with the terms "word 1", "word 2" and so on, and returns their ids in the same order. */
 export function addScheduledCards(collection: Collection, wordbookId: string, schedules: Schedule[]) {
   return collection.write(async (transaction) => {
     const cards = schedules.map((schedule, position) => {
       const id = transaction.createId();
       return {
         id,
-        fields: createCardFields({ wordbookId, term: id, position, schedule }, transaction.moment.time),
+        fields: createCardFields(
+          { wordbookId, term: `word ${position + 1}`, position, schedule },
+          transaction.moment.time,
+        ),
       };
     });
     await transaction.insert('card', cards);

@@ -13,23 +13,31 @@ import { Text } from '../../ui/Text';
 import { sizes } from '../../ui/theme';
 import { useIsCompact } from '../../ui/useIsCompact';
 import { WordbookGate } from '../plan/WordbookGate';
+import { useDoubleTapGuard } from '../study/useDoubleTapGuard';
+import { useShortcuts } from '../study/useShortcuts';
 import { SortCard } from './SortCard';
 import { useQuickSort } from './useQuickSort';
 
 function DecisionButtons({ onDecide }: { onDecide: (isKnown: boolean) => void }) {
   const { t } = useTranslation();
   const isCompact = useIsCompact();
+  const { recordTap, runUnlessRepeat } = useDoubleTapGuard();
+  useShortcuts({ 1: () => onDecide(false), 2: () => onDecide(true) });
   const Container = isCompact ? Column : Row;
   const style = !isCompact && { flex: 1, minHeight: sizes.gradeButton };
   return (
-    <Container gap="sm">
+    <Container gap="sm" onStartShouldSetResponderCapture={recordTap}>
       <Button
         variant="secondary"
         label={t('quickSort.learn')}
         style={style}
-        onPress={() => onDecide(false)}
+        onPress={() => runUnlessRepeat(() => onDecide(false))}
       />
-      <Button label={t('quickSort.know')} style={style} onPress={() => onDecide(true)} />
+      <Button
+        label={t('quickSort.know')}
+        style={style}
+        onPress={() => runUnlessRepeat(() => onDecide(true))}
+      />
     </Container>
   );
 }
@@ -37,6 +45,7 @@ function DecisionButtons({ onDecide }: { onDecide: (isKnown: boolean) => void })
 function QuickSort({ wordbook }: { wordbook: ListedWordbook }) {
   const { t } = useTranslation();
   const { query, decisions, decideCard, undoLastDecision, restartSort } = useQuickSort(wordbook.id);
+  useShortcuts({ u: undoLastDecision });
   const header = {
     title: t('wordbook.quickSort'),
     actions: (

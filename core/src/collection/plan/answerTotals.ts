@@ -9,7 +9,7 @@ import {
   NEW_ANSWER_COUNT,
   REVIEW_ANSWER_COUNT,
 } from '../study/dailyAllowance';
-import { queryRow } from '../study/queryRow';
+import { queryRow } from '../study/queries';
 
 const RECENT_ANSWER_COUNT = 1000;
 

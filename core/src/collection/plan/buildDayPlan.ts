@@ -1,4 +1,5 @@
 import { splitIntoChunks } from '../../model/arrays';
+import { createTimeSlicer } from '../../model/timeSlices';
 import type { ExamPlan } from '../../model/wordbook';
 import { getDailyShare, type DailyLimits, type DailyShare } from '../../schedule/dailyShare';
 import { compareByPriority, rankReviewCards, type PrioritySchedule } from '../../schedule/reviewPriority';
@@ -6,11 +7,11 @@ import { getStudyDay, MINUTE_MS } from '../../schedule/studyDay';
 import { queryCount, type Reader } from '../storage/database';
 import { IN_JSON_ARRAY } from '../storage/rowStore';
 import { IS_NEW, IS_REVIEW } from '../study/conditions';
-import { queryRow } from '../study/queryRow';
+import { queryRow } from '../study/queries';
 import { getCompletedShare, getStudyPace, listReviewedCardIds } from './answerTotals';
 
 /** Bounds the time for which ranking blocks the JavaScript thread. */
-const CARDS_PER_TASK = 1000;
+const CARDS_PER_CHUNK = 500;
 /** SQLite treats a negative LIMIT as none. */
 const NO_LIMIT = -1;
 
@@ -36,17 +37,17 @@ async function listMostValuableCardIds(
 ): Promise<string[]> {
   const { rowIds } = await queryRow<{ rowIds: string }>(
     reader,
-    `SELECT json_group_array(rowid ORDER BY rowid) AS rowIds FROM cards INDEXED BY review_cards
-     WHERE wordbook_id = ? AND ${IS_REVIEW}`,
+    'SELECT json_group_array(rowid) AS rowIds FROM cards WHERE wordbook_id = ? AND deleted_at IS NULL',
     [wordbookId],
   );
   let best: { id: string; priority: number }[] = [];
-  for (const [index, chunk] of splitIntoChunks(JSON.parse(rowIds) as number[], CARDS_PER_TASK).entries()) {
-    if (index > 0) await new Promise((resolve) => setTimeout(resolve, 0));
+  const yieldIfDue = createTimeSlicer();
+  for (const chunk of splitIntoChunks(JSON.parse(rowIds) as number[], CARDS_PER_CHUNK)) {
+    await yieldIfDue();
     const records = await reader.query<PrioritySchedule & { id: string }>(
       `SELECT id, due_day AS dueDay, interval_days AS intervalDays, ease, last_reviewed_at AS lastReviewedAt,
          stability, difficulty
-       FROM cards WHERE rowid ${IN_JSON_ARRAY}`,
+       FROM cards WHERE rowid ${IN_JSON_ARRAY} AND ${IS_REVIEW}`,
       [JSON.stringify(chunk)],
     );
     const cards = records.map((record) => ({ id: record.id, schedule: record }));

@@ -8,7 +8,7 @@ import type { Reader } from '../storage/database';
 import { IN_JSON_ARRAY, selectEntities } from '../storage/rowStore';
 import type { Transaction } from '../storage/transaction';
 import { IS_LEARNING, IS_REVIEW } from '../study/conditions';
-import { queryRow } from '../study/queryRow';
+import { queryRow } from '../study/queries';
 import { getWordbook, updateWordbook } from '../wordbooks';
 import { getCompletedShare, getStudyPace } from './answerTotals';
 import { countNewCards } from './buildDayPlan';

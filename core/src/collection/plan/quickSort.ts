@@ -7,7 +7,7 @@ import { selectEntities } from '../storage/rowStore';
 import type { Operation, Transaction } from '../storage/transaction';
 import { IS_NEW } from '../study/conditions';
 import { saveReview } from '../study/gradeCard';
-import { queryRow } from '../study/queryRow';
+import { queryRow } from '../study/queries';
 import { undoOperations } from '../undo';
 import { countNewCards } from './buildDayPlan';
 

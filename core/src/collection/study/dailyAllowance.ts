@@ -3,7 +3,7 @@ import type { DailyLimits, DailyShare } from '../../schedule/dailyShare';
 import { getStudyDay, getStudyDayStart, type Moment } from '../../schedule/studyDay';
 import type { Reader } from '../storage/database';
 import { IS_ANSWER } from './conditions';
-import { queryRow } from './queryRow';
+import { queryRow } from './queries';
 
 /** The counts are what is left of today's limits, across all wordbooks and devices. */
 export interface DailyAllowance extends DailyShare {

@@ -1,5 +1,6 @@
 import { sumBy } from '../../model/arrays';
 import type { Reader } from '../storage/database';
+import { listCardCounts } from './cardCounts';
 import { getDailyAllowance, getDayBounds, type DailyAllowance } from './dailyAllowance';
 import { listWordbookQueues, type WordbookQueue } from './wordbookQueues';
 
@@ -32,10 +33,7 @@ export function sumDueCounts(queues: readonly WordbookQueue[], allowance: DailyA
 export async function getHomeCounts(reader: Reader): Promise<HomeCounts> {
   const allowance = await getDailyAllowance(reader);
   const queues = await listWordbookQueues(reader, null, allowance);
-  const wordbooks = await reader.query<{ id: string; cardCount: number }>(
-    `SELECT id, (SELECT count(*) FROM cards WHERE wordbook_id = wordbooks.id AND deleted_at IS NULL) AS cardCount
-     FROM wordbooks WHERE deleted_at IS NULL`,
-  );
+  const wordbooks = await listCardCounts(reader);
   const entries = wordbooks.map(({ id, cardCount }) => {
     const ownQueues = queues.filter((queue) => queue.wordbookId === id);
     return [id, { cardCount, due: sumDueCounts(ownQueues, allowance) }] as const;

@@ -12,15 +12,23 @@ export const studySchema = `
   CREATE INDEX answers_by_time ON review_logs (reviewed_at, prev_state, undone)
     WHERE imported = 0 AND mode <> 'triage';
 
-  -- A device-local cache of what each exam plan assigns to a study day. Its fingerprint covers
-  -- inserted rows and these triggers cover updated ones, so that a bulk insert fires no trigger.
+  -- Two device-local caches, which readers fill. Each detects inserted rows by the highest rowid and
+  -- updated rows by the triggers below, so that a bulk insert fires no trigger.
+  CREATE TABLE card_counts (
+    wordbook_id TEXT PRIMARY KEY, card_count INTEGER NOT NULL, last_row_id INTEGER NOT NULL
+  ) WITHOUT ROWID;
   CREATE TABLE day_plans (
     wordbook_id TEXT NOT NULL, day INTEGER NOT NULL, fingerprint TEXT NOT NULL,
-    new_count INTEGER NOT NULL, review_count INTEGER NOT NULL, review_card_ids TEXT NOT NULL,
+    plan TEXT NOT NULL,
     PRIMARY KEY (wordbook_id, day)
   );
-  CREATE TRIGGER replan_after_card_change AFTER UPDATE OF wordbook_id, suspended, deleted_at ON cards
-    BEGIN DELETE FROM day_plans WHERE wordbook_id IN (old.wordbook_id, new.wordbook_id); END;
-  CREATE TRIGGER replan_after_triage_undo AFTER UPDATE OF undone ON review_logs WHEN new.mode = 'triage'
-    BEGIN DELETE FROM day_plans; END;
+  CREATE TRIGGER clear_caches_after_card_change AFTER UPDATE OF wordbook_id, suspended, deleted_at ON cards
+  BEGIN
+    DELETE FROM card_counts WHERE wordbook_id IN (old.wordbook_id, new.wordbook_id);
+    DELETE FROM day_plans WHERE wordbook_id IN (old.wordbook_id, new.wordbook_id);
+  END;
+  CREATE TRIGGER clear_plans_after_triage_undo AFTER UPDATE OF undone ON review_logs WHEN new.mode = 'triage'
+  BEGIN
+    DELETE FROM day_plans;
+  END;
 `;

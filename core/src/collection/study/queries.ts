@@ -6,3 +6,8 @@ export async function queryRow<Row>(reader: Reader, sql: string, parameters: Sql
   if (!row) throw new Error(`Expected one row from: ${sql}`);
   return row;
 }
+
+/** Ignores a failure, because a read is correct without its cache and must work on a full disk. */
+export async function writeCache(reader: Reader, sql: string, parameters: SqlValue[]): Promise<void> {
+  await reader.query(sql, parameters).catch(() => undefined);
+}
