@@ -8,10 +8,14 @@ import { systemTimeZone } from '@flashcard/core/schedule/studyDay';
 /** Native SQLite in Node, standing in for expo-sqlite in tests, benchmarks and developer commands. */
 export function openNodeDatabase(path = ':memory:'): SqlDatabase {
   const database = new DatabaseSync(path);
+  const statements = new Map<string, ReturnType<typeof database.prepare>>();
   return {
     execute: async (sql) => database.exec(sql),
-    query: async <Result>(sql: string, parameters: SqlValue[] = []) =>
-      database.prepare(sql).all(...parameters) as Result[],
+    async query<Result>(sql: string, parameters: SqlValue[] = []) {
+      const statement = statements.get(sql) ?? database.prepare(sql);
+      statements.set(sql, statement);
+      return statement.all(...parameters) as Result[];
+    },
     close: async () => database.close(),
   };
 }

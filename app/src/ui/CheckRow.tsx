@@ -3,7 +3,10 @@ import { ListRow, type ListRowProps } from './ListRow';
 import { useTheme } from './theme';
 import { Toggle } from './Toggle';
 
-interface CheckRowProps extends Pick<ListRowProps, 'title' | 'titleLang' | 'subtitle' | 'trailing'> {
+interface CheckRowProps extends Pick<
+  ListRowProps,
+  'title' | 'titleLang' | 'subtitle' | 'subtitleLang' | 'trailing'
+> {
   type?: 'checkbox' | 'radio';
   isChecked: boolean;
   onPress: () => void;

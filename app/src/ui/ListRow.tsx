@@ -12,6 +12,7 @@ export interface ListRowProps {
   /** The language of a title that is not interface text. */
   titleLang?: string;
   subtitle?: string;
+  subtitleLang?: string;
   /** The current value of a setting. */
   value?: string;
   icon?: IconComponent;
@@ -26,6 +27,7 @@ export function ListRow({
   title,
   titleLang,
   subtitle,
+  subtitleLang,
   value,
   icon,
   leading,
@@ -44,7 +46,7 @@ export function ListRow({
           {title}
         </Text>
         {!!subtitle && (
-          <Text variant="caption" color="muted">
+          <Text variant="caption" color="muted" lang={subtitleLang} align="start">
             {subtitle}
           </Text>
         )}

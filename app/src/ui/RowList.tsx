@@ -27,6 +27,7 @@ export function RowList<Item extends { id: string }>({
     <FlashList
       data={query.data}
       keyExtractor={(item) => item.id}
+      keyboardShouldPersistTaps="handled"
       ListHeaderComponent={header}
       onEndReached={query.loadNextPage}
       onEndReachedThreshold={2}

@@ -7,6 +7,7 @@ import { goBack } from './goBack';
 import { IconButton } from './IconButton';
 import { Column, layoutStyles, Row } from './Layout';
 import { Page, ScrollArea } from './Page';
+import { Divider } from './Panel';
 import { Snackbar } from './Snackbar';
 import { Text } from './Text';
 import { sizes, spacing } from './theme';
@@ -66,6 +67,7 @@ export function Screen({
           <ScrollArea resetKey={scrollResetKey}>{children}</ScrollArea>
         )}
         {isFocused && <Snackbar />}
+        {!!footer && <Divider />}
         {!!footer && (
           <Column gap="sm" style={[layoutStyles.centeredColumn, styles.footer]}>
             {footer}
@@ -85,5 +87,5 @@ const styles = StyleSheet.create({
     paddingEnd: spacing.sm,
     paddingTop: spacing.md,
   },
-  footer: { paddingHorizontal: spacing.lg, paddingTop: spacing.sm, paddingBottom: spacing.md },
+  footer: { paddingHorizontal: spacing.lg, paddingVertical: spacing.md },
 });

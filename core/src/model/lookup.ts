@@ -26,6 +26,22 @@ export const lookupRequestSchema = z.object({
 });
 export type LookupRequest = z.infer<typeof lookupRequestSchema>;
 
+/** The values of `pos` that the app translates. */
+export const partsOfSpeech = [
+  'noun',
+  'verb',
+  'adjective',
+  'adverb',
+  'pronoun',
+  'preposition',
+  'conjunction',
+  'determiner',
+  'interjection',
+  'numeral',
+  'particle',
+  'expression',
+] as const;
+
 export const entrySchema = z.object({
   headword: createTextSchema(limits.termLength),
   phonetic: createTextSchema(limits.phoneticLength),

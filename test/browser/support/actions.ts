@@ -51,3 +51,46 @@ export async function createWordbook(page: Page, name: string) {
 export function openWordbook(page: Page, name: string) {
   return clickButton(page, new RegExp(`^${name} [\\d,]+ card`));
 }
+
+/** Starts on the Translate tab. */
+export async function submitLookup(page: Page, query: string) {
+  await getField(page, 'Word or expression').fill(query);
+  await clickButton(page, 'Look up');
+}
+
+export async function lookUpWord(page: Page, query: string) {
+  await openTab(page, 'Translate');
+  await submitLookup(page, query);
+  await expect(page.getByRole('heading', { name: query })).toBeVisible();
+}
+
+export async function saveWord(page: Page, query: string) {
+  await lookUpWord(page, query);
+  await clickButton(page, 'Add to wordbook');
+  await expect(getButton(page, 'Open saved card')).toBeVisible();
+}
+
+/** Starts and ends on a wordbook's screen. */
+export async function addCardManually(page: Page, term: string, meaning: string) {
+  await clickButton(page, 'Add card');
+  await getField(page, 'Term').fill(term);
+  await getField(page, 'Meaning').fill(meaning);
+  await clickButton(page, 'Save');
+  await expect(getCardRow(page, term)).toBeVisible();
+}
+
+export function getCardRow(page: Page, term: string) {
+  return getButton(page, new RegExp(`^${term} `));
+}
+
+export async function answerCard(page: Page, grade: 'Again' | 'Hard' | 'Good' | 'Easy') {
+  await clickButton(page, 'Show answer');
+  await clickButton(page, new RegExp(`^${grade} `));
+}
+
+/** Starts on any tab and ends on Home. */
+export async function signIn(page: Page) {
+  await openTab(page, 'Settings');
+  await clickButton(page, 'Sign in with Google');
+  await expect(page.getByRole('heading', { name: 'Home' })).toBeVisible();
+}

@@ -27,6 +27,11 @@ export function SignInButton({ variant, onAccepted }: SignInButtonProps) {
   const showFailure = () =>
     showToast(t(network.isOnline ? 'account.signInFailed' : 'account.needsConnection'), 'error');
 
+  async function completeSignIn(session: Session, includesGuestRows: boolean) {
+    await activateSession(session, includesGuestRows);
+    showToast(t('account.signedIn', { email: session.user.email }));
+  }
+
   const signIn = useMutation({
     async mutationFn() {
       const session = await requestSession();
@@ -36,7 +41,7 @@ export function SignInButton({ variant, onAccepted }: SignInButtonProps) {
       const { cardCount, wordbookCount } = await collection.read(countGuestRows);
       // After the first sign-in on a device, the guest may be someone other than the account's owner.
       if (isGuest && preferences.hasSignedIn && wordbookCount > 0) setQuestion({ session, cardCount });
-      else await activateSession(session, isGuest && !preferences.hasSignedIn);
+      else await completeSignIn(session, isGuest && !preferences.hasSignedIn);
     },
     onError: showFailure,
   });
@@ -59,12 +64,12 @@ export function SignInButton({ variant, onAccepted }: SignInButtonProps) {
           <Column gap="sm">
             <Button
               label={t('account.bring')}
-              onPress={() => activateSession(question.session, true).catch(showFailure)}
+              onPress={() => completeSignIn(question.session, true).catch(showFailure)}
             />
             <Button
               variant="secondary"
               label={t('account.leave')}
-              onPress={() => activateSession(question.session, false).catch(showFailure)}
+              onPress={() => completeSignIn(question.session, false).catch(showFailure)}
             />
           </Column>
         </Sheet>

@@ -1,5 +1,5 @@
 import { getSettings, updateSettings } from '@flashcard/core/collection/settings';
-import { moveGuestRows } from '@flashcard/core/collection/sync/guestRows';
+import { copyGuestSettings, moveGuestRows } from '@flashcard/core/collection/sync/guestRows';
 import { sessionSchema, type Session } from '@flashcard/core/model/account';
 import { useMemo } from 'react';
 import { useServices, type AppServices } from '../../services/appServices';
@@ -13,8 +13,8 @@ async function prepareAccountDatabase(services: AppServices, session: Session, i
   try {
     const { nativeLang, defaultSourceLang } = await guest.read(getSettings);
     const account = await openSessionCollection(services, session);
-    await (includesGuestRows ? moveGuestRows(guest, account) : Promise.resolve()).finally(() =>
-      account.close(),
+    await (includesGuestRows ? moveGuestRows(guest, account) : copyGuestSettings(guest, account)).finally(
+      () => account.close(),
     );
     await guest.write((transaction) => updateSettings(transaction, { nativeLang, defaultSourceLang }));
   } finally {

@@ -9,7 +9,11 @@ function getVariantForLength(text: string): TextVariant {
   return text.length <= 40 ? 'title' : 'large';
 }
 
-export function Term({ prompt: { card, sourceLang, utterance } }: { prompt: Prompt }) {
+export function Term({
+  prompt: { card, sourceLang, utterance },
+}: {
+  prompt: Pick<Prompt, 'card' | 'sourceLang' | 'utterance'>;
+}) {
   return (
     <Column gap="md" style={{ alignItems: 'center' }}>
       <Text

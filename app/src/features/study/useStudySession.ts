@@ -9,7 +9,8 @@ import { undoOperations } from '@flashcard/core/collection/undo';
 import type { Card } from '@flashcard/core/model/card';
 import type { Grade } from '@flashcard/core/model/schedule';
 import { useQuery } from '@tanstack/react-query';
-import { useId, useRef, useState } from 'react';
+import { useEffect, useId, useRef, useState } from 'react';
+import { hideSnackbar } from '../../ui/Snackbar';
 import { STUDY_TOPICS } from '../home/useHomeCounts';
 import { useCollection } from '../profile/profileContext';
 import { useWrite } from '../profile/useWrite';
@@ -29,6 +30,9 @@ export function useStudySession(request: StudyRequest) {
   const [answers, setAnswers] = useState<GradedAnswer[]>([]);
   const sessionRef = useRef<StudySession>(null);
   const shownCardRef = useRef<Card>(null);
+
+  // Beside "Undo last answer", an Undo left over from the previous screen would be pressed by mistake.
+  useEffect(() => hideSnackbar(), []);
 
   const step = useQuery({
     queryKey: ['study', useId()],
