@@ -1,8 +1,9 @@
 import { z } from 'zod';
 import { findLanguage } from './languages';
 import { limits } from './limits';
-import { lookupResultSchema } from './lookup';
+import { lookupRequestSchema, lookupResultSchema } from './lookup';
 import { createRequiredTextSchema, createTextSchema, languageTagSchema } from './primitives';
+import { truncateText } from './text';
 
 export const MAX_TOPIC_WORD_COUNT = 50;
 export const MAX_TOPIC_EXCLUDED_COUNT = 500;
@@ -36,8 +37,17 @@ export const wordlistSummarySchema = z.object({
 });
 export type WordlistSummary = z.infer<typeof wordlistSummarySchema>;
 
+/** An entry, with what the app needs to have the model complete it later. */
+const proposedWordSchema = lookupResultSchema.extend({
+  sentence: lookupRequestSchema.shape.sentence,
+  reading: lookupRequestSchema.shape.reading,
+  /** The list has its own meaning in the learner's language, which the model must not replace. */
+  keepsMeaning: z.boolean().optional(),
+});
+export type ProposedWord = z.infer<typeof proposedWordSchema>;
+
 /** The reply of `GET /wordlists/:id`, `POST /wordlists/from-text` and `POST /wordlists/from-topic`. */
-export const proposedWordsSchema = z.object({ words: z.array(lookupResultSchema) });
+export const proposedWordsSchema = z.object({ words: z.array(proposedWordSchema) });
 
 const learnerFields = {
   sourceLang: knownLanguageSchema,
@@ -61,3 +71,8 @@ export const topicRequestSchema = z.object({
 });
 export type TopicRequestBody = z.input<typeof topicRequestSchema>;
 export type TopicRequest = z.output<typeof topicRequestSchema>;
+
+/** A topic serves as the subject of its lookups and of its wordbook. */
+export function toTopicSubject(topic: string): string {
+  return truncateText(topic, limits.subjectLength);
+}

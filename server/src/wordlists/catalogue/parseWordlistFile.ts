@@ -13,7 +13,7 @@ import { z } from 'zod';
 import { parseTermNotation } from './termNotation';
 import type { Wordlist } from './wordlist';
 
-const PREVIEW_WORD_COUNT = 6;
+const PREVIEW_WORD_COUNT = 4;
 
 const propertiesSchema = z.strictObject({
   name: createRequiredTextSchema(limits.wordbookNameLength),

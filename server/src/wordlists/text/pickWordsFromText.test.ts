@@ -61,23 +61,23 @@ describe('English', () => {
     expect(await pickHeadwords('They live in the city and work in an office.')).toEqual([]);
   });
 
-  test('the sentence of a word is its first example', async () => {
+  test('a word keeps its sentence', async () => {
     const [word] = await pickWords('It was late. She was reticent\nabout the plan. We left.');
-    expect(word?.examples[0]).toEqual({ src: 'She was reticent about the plan.', tgt: '' });
+    expect(word?.sentence).toBe('She was reticent about the plan.');
   });
 
   test.each([
     ['The crane lifted heavy steel beams.', /lifts/],
     ['The crane is a wading bird with a long neck.', /bird/],
   ])('the sense that fits "%s" comes first', async (text, expected) => {
-    const words = await pickWords(text);
+    const words = await pickWords(text, { level: 'beginner' });
     expect(words.find(({ headword }) => headword === 'crane')?.meanings[0]).toMatch(expected);
   });
 
-  test('a sentence that spans subtitle cues is one example', async () => {
+  test('a sentence that spans subtitle cues is kept whole', async () => {
     const text =
       '1\n00:00:01,000 --> 00:00:02,000\n<i>She was</i>\n\n2\n00:00:02,000 --> 00:00:03,000\nreticent.';
-    expect((await pickWords(text)).map(({ examples }) => examples[0]?.src)).toEqual(['She was reticent.']);
+    expect((await pickWords(text)).map(({ sentence }) => sentence)).toEqual(['She was reticent.']);
   });
 });
 

@@ -2,7 +2,7 @@ import { extractSubtitleText } from '@flashcard/core/formats/subtitles';
 import { limits } from '@flashcard/core/model/limits';
 import type { LookupResult } from '@flashcard/core/model/lookup';
 import { toTermKey } from '@flashcard/core/model/text';
-import type { TextRequest } from '@flashcard/core/model/wordlist';
+import type { ProposedWord, TextRequest } from '@flashcard/core/model/wordlist';
 import type { Dictionaries } from '../../lookup/dictionaries/types';
 import { loadAnalyzer } from './languages/loadAnalyzer';
 import { isBelowLevel, rankCandidates } from './rankCandidates';
@@ -17,18 +17,18 @@ function isProperName({ sourceLang, headword, phonetic }: LookupResult): boolean
 }
 
 /**
- * The words worth learning, most important first, each with its sentence as the first example. In a
+ * The words worth learning, most important first, each with the sentence that it came from. In a
  * language without a dictionary they have no meanings. Nothing of `text` is cached or sent to the model.
  */
 export async function pickWordsFromText(
   dictionaries: Dictionaries,
   { text, sourceLang, targetLang, level }: TextRequest,
-): Promise<LookupResult[]> {
+): Promise<ProposedWord[]> {
   const analyzer = await loadAnalyzer(dictionaries, sourceLang);
   const candidates = await rankCandidates(analyzer, splitSentences(extractSubtitleText(text)), level);
   const languages = { sourceLang: sourceLang.tag, targetLang: targetLang.tag };
 
-  const wordsByKey = new Map<string, LookupResult>();
+  const wordsByKey = new Map<string, ProposedWord>();
   for await (const { lemma, reading, sentence } of iterateInTimeSlices(
     candidates.slice(0, MAX_CANDIDATE_COUNT),
   )) {
@@ -36,9 +36,9 @@ export async function pickWordsFromText(
     const { result } = await dictionaries.lookUp({ ...languages, query: lemma, reading, sentence });
     const key = toTermKey(result.headword);
     if (result.missReason === 'unknownWord' || isProperName(result) || wordsByKey.has(key)) continue;
-    if (isBelowLevel(analyzer, result.headword, level)) continue;
-    const otherExamples = result.examples.filter(({ src }) => src !== sentence);
-    wordsByKey.set(key, { ...result, examples: [{ src: sentence, tgt: '' }, ...otherExamples] });
+    const spellings = [result.headword, ...(result.usageFacts?.variants ?? [])];
+    if (spellings.some((spelling) => isBelowLevel(analyzer, spelling, level))) continue;
+    wordsByKey.set(key, { ...result, sentence, reading });
   }
   return [...wordsByKey.values()];
 }

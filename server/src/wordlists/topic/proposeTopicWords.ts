@@ -1,8 +1,7 @@
 import { containsScriptOf } from '@flashcard/core/model/languages';
-import { limits } from '@flashcard/core/model/limits';
 import type { LookupResult } from '@flashcard/core/model/lookup';
-import { collapseWhitespace, toTermKey, truncateText } from '@flashcard/core/model/text';
-import type { TopicRequest } from '@flashcard/core/model/wordlist';
+import { collapseWhitespace, toTermKey } from '@flashcard/core/model/text';
+import { toTopicSubject, type TopicRequest } from '@flashcard/core/model/wordlist';
 import { isWrittenIn } from '../../lookup/entry/scriptCheck';
 import type { LookupService } from '../../lookup/lookupService';
 import type { LanguageModel, ModelCall } from '../../lookup/model/languageModel';
@@ -13,7 +12,7 @@ async function lookUpTerm(lookups: LookupService, request: TopicRequest, term: s
   const context = {
     sourceLang: request.sourceLang.tag,
     targetLang: request.targetLang.tag,
-    subject: truncateText(request.topic, limits.subjectLength),
+    subject: toTopicSubject(request.topic),
   };
   const lookUp = (queries: string[]) => lookups.lookUpCached(queries.map((query) => ({ ...context, query })));
   const [entry] = await lookUp([term]);

@@ -1,7 +1,7 @@
 import type { Token } from './analyzer';
 
 const CAPITALIZED = /^\p{Lu}/u;
-const CLAUSE_START = /(?:[:.!?] |["“‘«„¿¡(—])$/;
+const CLAUSE_START = /(?:[:!?] |["“‘«„¿¡(—])$/;
 
 /** Returns a function that classifies the word at `offset` in `sentence` by its capitalization. */
 export function createCaseClassifier(sentence: string): (word: string, offset: number) => Token['kind'] {

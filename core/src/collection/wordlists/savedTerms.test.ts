@@ -1,7 +1,7 @@
 import { expect, test } from 'vitest';
-import { addTestCard, addTestWordbook, openTestCollection } from '../../../test/support/collection';
+import { addTestCard, addTestWordbook, openTestCollection } from '../../../../test/support/collection';
 import { listSavedTermKeys } from './savedTerms';
-import { deleteWordbook } from './wordbooks';
+import { deleteWordbook } from '../wordbooks';
 
 async function openCollectionWithGift(sourceLang: string) {
   const collection = await openTestCollection();

@@ -1,0 +1,1 @@
+export { ListReviewScreen as default } from '../../../features/wordlists/catalogue/ListReviewScreen';

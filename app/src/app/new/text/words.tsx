@@ -1,0 +1,1 @@
+export { TextReviewScreen as default } from '../../../features/wordlists/text/TextReviewScreen';

@@ -1,0 +1,1 @@
+export { TopicReviewScreen as default } from '../../../features/wordlists/topic/TopicReviewScreen';

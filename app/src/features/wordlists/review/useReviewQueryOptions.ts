@@ -1,0 +1,6 @@
+import { useIsOnline } from '../../../services/appServices';
+
+/** Words under review wait for a connection, are never refetched, and are dropped with their screen. */
+export function useReviewQueryOptions() {
+  return { enabled: useIsOnline(), staleTime: Infinity, gcTime: 0 };
+}
