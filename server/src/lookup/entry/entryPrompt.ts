@@ -1,7 +1,7 @@
 import { z } from 'zod';
 import { findLanguage } from '@flashcard/core/model/languages';
 import { languages } from '@flashcard/core/model/languageTable';
-import type { LookupRequest } from '@flashcard/core/model/lookup';
+import { partsOfSpeech, type LookupRequest } from '@flashcard/core/model/lookup';
 import { truncateText } from '@flashcard/core/model/text';
 import type { DictionaryAnswer } from '../dictionaries/types';
 import type { Prompt } from '../model/chatClient';
@@ -19,27 +19,13 @@ const NOTATIONS = {
   kana: 'hiragana',
   jyutping: 'Jyutping with tone numbers',
 };
-const PARTS_OF_SPEECH = [
-  'noun',
-  'verb',
-  'adjective',
-  'adverb',
-  'pronoun',
-  'preposition',
-  'conjunction',
-  'determiner',
-  'numeral',
-  'particle',
-  'interjection',
-  'expression',
-];
 
 /** Constrains generation. Fields stream in this order, so those that a card needs come first. */
 const replySchema = z.object({
   sourceLang: z.enum(languages.map(({ tag }) => tag)),
   headword: z.string(),
   phonetic: z.string(),
-  pos: z.array(z.enum(PARTS_OF_SPEECH)).max(3),
+  pos: z.array(z.enum(partsOfSpeech)).max(3),
   meanings: z.array(z.string()).max(4),
   grammar: z.string(),
   nuance: z.string(),
@@ -71,7 +57,7 @@ function createInstructions(sourceTag: string, targetTag: string): string {
     ...(source ? [] : ['"sourceLang": the BCP 47 tag of the language of the query.']),
     `"headword": the dictionary form of the query, in ${sourceName}.`,
     `"phonetic": the pronunciation of the headword in ${notation}.`,
-    `"pos": an array of its parts of speech, from: ${PARTS_OF_SPEECH.join(', ')}.`,
+    `"pos": an array of its parts of speech, from: ${partsOfSpeech.join(', ')}.`,
     `"meanings": an array of 1 to 4 short ${isMonolingual ? 'definitions' : 'translations'} in ${targetName}, one per sense, the everyday sense first. For an idiom, give what it means. If the query is misspelled or means nothing, give [].`,
     `"grammar": in one short line, what must be memorised with the word: ${getGrammarHint(sourceTag)}. Write labels in ${targetName}. Give "" if nothing applies.`,
     `"nuance": two or three sentences in ${targetName} on its register, when to use it, and how it differs from its nearest synonym.`,
