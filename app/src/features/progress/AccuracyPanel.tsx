@@ -8,6 +8,9 @@ import { ChartPanel } from './ChartPanel';
 import { TimeChart } from './charts/TimeChart';
 import { PeriodChips } from './PeriodChips';
 
+/** Accuracy is usually above this, and a narrower axis shows its changes better. */
+const NARROW_AXIS_MINIMUM = 0.5;
+
 export function AccuracyPanel({ progress: { activity, today } }: { progress: Progress }) {
   const { t } = useTranslation();
   const { formatPercent } = useFormatters();
@@ -43,6 +46,7 @@ export function AccuracyPanel({ progress: { activity, today } }: { progress: Pro
         tone="success"
         values={values}
         today={today}
+        axisMinimum={accuracies.every((value) => value >= NARROW_AXIS_MINIMUM) ? NARROW_AXIS_MINIMUM : 0}
         axisMaximum={1}
         formatValue={formatPercent}
       />

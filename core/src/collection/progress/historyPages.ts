@@ -3,8 +3,8 @@ import type { Schedule } from '../../model/schedule';
 import { IN_LIVE_WORDBOOK } from '../cardList';
 import type { Reader } from '../storage/database';
 
-const CARDS_PER_PAGE = 1000;
-const REVIEWS_PER_PAGE = 4000;
+const CARDS_PER_PAGE = 500;
+const REVIEWS_PER_PAGE = 2000;
 /** Sorts after every UUID. */
 export const END_ID = 'g';
 

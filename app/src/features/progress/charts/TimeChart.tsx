@@ -28,15 +28,25 @@ interface TimeChartProps {
   /** Evenly spaced, oldest first. */
   values: DayValue[];
   today: number;
+  axisMinimum?: number;
   axisMaximum: number;
   formatValue: (value: number) => string;
 }
 
-export function TimeChart({ type, tone, values, today, axisMaximum, formatValue }: TimeChartProps) {
+export function TimeChart({
+  type,
+  tone,
+  values,
+  today,
+  axisMinimum = 0,
+  axisMaximum,
+  formatValue,
+}: TimeChartProps) {
   const { t } = useTranslation();
   const { formatStudyDay } = useFormatters();
   const { colors } = useTheme();
   const Series = seriesComponents[type];
+  const axisRange = axisMaximum - axisMinimum;
 
   function formatAxisDay(day = today): string {
     if (day === today) return t('progress.today');
@@ -49,9 +59,10 @@ export function TimeChart({ type, tone, values, today, axisMaximum, formatValue 
 
   function renderPlot({ width, height }: Size) {
     const getY = (fraction: number) => VERTICAL_INSET + (1 - fraction) * (height - 2 * VERTICAL_INSET);
-    const slotWidth = (width - DOT_RADIUS * 2) / values.length;
+    const inset = Math.max(DOT_RADIUS, width / values.length / 2);
+    const slotWidth = (width - 2 * inset) / (values.length - 1);
     const points = values.flatMap(({ value }, index) =>
-      value === null ? [] : { x: DOT_RADIUS + (index + 0.5) * slotWidth, y: getY(value / axisMaximum) },
+      value === null ? [] : { x: inset + index * slotWidth, y: getY((value - axisMinimum) / axisRange) },
     );
     return (
       <>
@@ -74,7 +85,7 @@ export function TimeChart({ type, tone, values, today, axisMaximum, formatValue 
       </Column>
       <Column style={[styles.plot, styles.labels]}>
         {TICK_FRACTIONS.map((fraction) => (
-          <AxisLabel key={fraction}>{formatValue(fraction * axisMaximum)}</AxisLabel>
+          <AxisLabel key={fraction}>{formatValue(axisMinimum + fraction * axisRange)}</AxisLabel>
         ))}
       </Column>
     </Row>
