@@ -44,7 +44,9 @@ export function convertHtmlToText(html: string): string {
     },
   });
   parser.end(html);
-  endBlock();
+  // A final line break marks a list of one item in this app's own exports.
+  if (html.endsWith('<br>')) endLine();
+  else endBlock();
   return lines.join('\n');
 }
 

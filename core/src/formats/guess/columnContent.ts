@@ -1,7 +1,7 @@
 import { sumBy } from '../../model/arrays';
 import { toSearchKey } from '../../model/text';
 import { isLanguageName } from './languageNames';
-import { findMaxBy, getShare } from './statistics';
+import { findMaxBy, findMode, getShare } from './statistics';
 
 const MIN_MATCH_SHARE = 0.8;
 /** With fewer values, repetition says nothing about a column. */
@@ -77,6 +77,16 @@ export function describeContent(values: string[]): ColumnContent {
     kind: detectKind(filledValues),
     script: detectScript(filledValues),
   };
+}
+
+export function isNearlyConstant({ values, filledValues }: ColumnContent): boolean {
+  const usualValue = findMode(filledValues);
+  return getShare(values, (value) => value === usualValue) > 0.9;
+}
+
+/** Whether the values start with a part of speech, as a dictionary's meanings do: "vt.放弃". */
+export function hasDictionaryLabels({ filledValues }: ColumnContent): boolean {
+  return getShare(filledValues, (value) => /^(n|v[ti]?|ad[jv]?)\./.test(value)) >= 0.5;
 }
 
 /** The pairs of values from the rows in which both columns are filled. */

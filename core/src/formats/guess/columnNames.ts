@@ -47,7 +47,7 @@ const namesByRole: [ColumnRole, string][] = [
   ],
   [
     'meaning',
-    `meaning meanings definition definitions def translation translations translate trans gloss back backextra
+    `mean meaning meanings definition definitions def translation translations translate trans gloss back backextra
      answer explanation description sense bedeutung übersetzung rückseite antwort traduction sens signification
      verso réponse significado traducción definición reverso respuesta tradução definição significato traduzione
      definizione retro перевод значение определение ответ 意味 訳 裏面 答え 释义 釋義 意思 翻译 翻譯 解释 解釋 含义 词义 背面
@@ -55,7 +55,7 @@ const namesByRole: [ColumnRole, string][] = [
   ],
   [
     'term',
-    `term terms word words headword vocabulary vocab expression lemma phrase idiom front question text kanji hanzi
+    `term terms word words headword vocabulary vocab expression lemma phrase idiom front question text kanji hanzi hangul
      simplified character characters wort vokabel begriff vorderseite frage mot terme recto palabra término anverso
      palavra termo frente parola fronte слово термин вопрос 単語 語彙 用語 見出し語 漢字 表面 单词 單字 單詞 词语 词汇 生词 汉字 简体
      正面 단어 어휘 앞면 كلمة الكلمة kelime słowo woord từ từvựng kata शब्द`,
@@ -64,6 +64,8 @@ const namesByRole: [ColumnRole, string][] = [
 
 const vocabularies = namesByRole.map(([role, names]) => ({ role, keys: names.split(/\s+/).map(toNameKey) }));
 const UNSPACED_SCRIPT = /[\p{sc=Han}\p{sc=Hiragana}\p{sc=Katakana}\p{sc=Hangul}]/u;
+/** Several words, as in "Word (with article and plural)". One word qualifies the name instead. */
+const PARENTHETICAL_REMARK = /(?<=.)\([^()\s]+(\s+[^()\s]+){2,}\)/;
 const ROW_NUMBER_NAME = /^(#|№|no\.?|n°|s\.?no\.?)$/i;
 
 export interface ColumnName {
@@ -74,7 +76,8 @@ export interface ColumnName {
   isExact: boolean;
 }
 
-export function parseColumnName(name: string): ColumnName {
+export function parseColumnName(label: string): ColumnName {
+  const name = label.replace(PARENTHETICAL_REMARK, '');
   const nameKey = toNameKey(name);
   if (ROW_NUMBER_NAME.test(name.trim())) return { role: 'ignored', language: undefined, isExact: true };
   const exactRole = vocabularies.find(({ keys }) => keys.includes(nameKey))?.role;

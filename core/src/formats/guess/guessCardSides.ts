@@ -1,11 +1,18 @@
 import { findLanguage } from '../../model/languages';
-import { isExampleOf, isReadingOf, isVariantOf, type ColumnContent } from './columnContent';
+import {
+  hasDictionaryLabels,
+  isExampleOf,
+  isReadingOf,
+  isVariantOf,
+  type ColumnContent,
+} from './columnContent';
 import type { ColumnName } from './columnNames';
 import { isOwnName } from './languageNames';
 import { findMaxBy } from './statistics';
 
 const MAX_TERM_MEAN_LENGTH = 60;
 const MIN_FILL_SHARE = 0.5;
+const SPARSE_FILL_SHARE = 0.2;
 /** A longer column of numbers holds frequencies rather than the meanings of numerals. */
 const MAX_NUMERAL_COUNT = 100;
 
@@ -29,7 +36,7 @@ function scoreName(column: Column, role: 'term' | 'meaning'): number {
 function scoreContent({ kind, fillShare }: Column): number {
   if (kind === 'empty') return -12;
   const kindScore = kind === 'text' ? 0 : kind === 'number' || kind === 'identifier' ? -7 : -5;
-  return kindScore + (fillShare < MIN_FILL_SHARE ? -4 : 0);
+  return kindScore + (fillShare < MIN_FILL_SHARE ? -4 : 0) + (fillShare < SPARSE_FILL_SHARE ? -2 : 0);
 }
 
 /** The meaning is in the learner's language, or else in the one in which the author wrote the header. */
@@ -43,7 +50,12 @@ function scoreAsOwnLanguage(column: Column, nativeLang: string | null): number {
 function isStandaloneReading(column: Column, columns: Column[]): boolean {
   const textColumns = columns.filter(({ kind }) => kind === 'text');
   const isTermLike = column.script === 'cjk' || (textColumns.length === 2 && column === textColumns[0]);
-  return column.role === 'phonetic' && isTermLike && !columns.some((other) => isReadingOf(column, other));
+  return (
+    column.role === 'phonetic' &&
+    column.isExact &&
+    isTermLike &&
+    !columns.some((other) => isReadingOf(column, other))
+  );
 }
 
 export function guessTermColumn(columns: Column[], nativeLang: string | null): Column | undefined {
@@ -57,7 +69,7 @@ export function guessTermColumn(columns: Column[], nativeLang: string | null): C
       scoreContent(column) -
       scoreAsOwnLanguage(column, nativeLang) +
       (!isPair && hasReading(column) ? 1 : 0) +
-      (!isPair && column.meanLength > MAX_TERM_MEAN_LENGTH ? -2 : 0),
+      (hasDictionaryLabels(column) || (!isPair && column.meanLength > MAX_TERM_MEAN_LENGTH) ? -2 : 0),
   );
 }
 

@@ -61,7 +61,7 @@ export function guessHeader(rows: SourceRow[]): Pick<Layout, 'titleRowCount' | '
     const isSetApart =
       nextRow && nextRow.number > row.number + 1 && rowAfterNext?.number === nextRow.number + 1;
     if (/^(#|\/\/) /.test(row.cells[0] ?? '') || (isNarrow && isSetApart)) titleRowCount = index + 1;
-    else if (!isNarrow && !isSetApart) break;
+    else if (!isNarrow && !(isSetApart && width === 1)) break;
   }
   return { titleRowCount, hasHeader: false };
 }

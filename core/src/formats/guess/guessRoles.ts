@@ -1,5 +1,5 @@
 import type { ColumnRole } from '../source';
-import { isExampleOf, isReadingOf, isVariantOf } from './columnContent';
+import { isExampleOf, isNearlyConstant, isReadingOf, isVariantOf } from './columnContent';
 import { guessMeaningColumn, guessTermColumn, type Column } from './guessCardSides';
 import { toNameKey } from './languageNames';
 
@@ -17,8 +17,6 @@ function guessRoleByName(column: Column, role: ColumnRole, { term, meaning }: Ca
     column.language !== term.language &&
     (column.language === meaning?.language || term.language !== undefined);
   switch (role) {
-    case 'term':
-      return 'ignored';
     case 'meaning':
       // "Meaning 2" continues "Meaning 1"; a definition beside a translation is extra.
       return toNameKey(column.name) === toNameKey(meaning?.name ?? '') ? 'meaning' : 'notes';
@@ -42,10 +40,12 @@ function guessRoleByContent(
   if (column.kind === 'ipa' || isReadingOf(column, term)) return 'phonetic';
   if (column.kind === 'pos') return 'pos';
   if (column.kind === 'text' && isExampleOf(column, term) && column.fillShare >= 0.3) return 'example';
+  if (column.kind === 'text' && previousRole === 'example' && (column.name === '' || column.language)) {
+    return 'exampleTranslation';
+  }
   if (column.name !== '') return 'ignored';
-  if (column.kind === 'category') return 'category';
-  if (column.kind !== 'text' || isVariantOf(column, term)) return 'ignored';
-  return previousRole === 'example' ? 'exampleTranslation' : 'notes';
+  if (column.kind === 'category') return isNearlyConstant(column) ? 'ignored' : 'category';
+  return column.kind === 'text' && !isVariantOf(column, term) ? 'notes' : 'ignored';
 }
 
 /** Google Translate's saved phrases, also when they have been through a spreadsheet. */
@@ -70,7 +70,7 @@ export function guessRoles(
     if (column === sides?.term) return 'term';
     if (column === sides?.meaning) return 'meaning';
     if (!sides || column.kind === 'empty') return 'ignored';
-    return column.role
+    return column.role && column.role !== 'term'
       ? guessRoleByName(column, column.role, sides)
       : guessRoleByContent(column, roles.at(-1), sides);
   }

@@ -9,6 +9,8 @@ export const pairSeparators = [' - ', ' – ', ' — ', '=', ':', '：', '，'];
 
 /** A run such as `/////` or `::`, which people choose in Quizlet because no card contains it. */
 const CUSTOM_SEPARATOR = /(?<=[^\n/\\|#*@~$%^&+=:;_<>-])([/\\|#*@~$%^&+=:;_<>-]{2,})/g;
+const QUOTED_CELL = /(?<=^|[\n\t,;|])"[^"]*(?:""[^"]*)*"(?=[\n\t,;|]|$)/g;
+const HAN = /\p{sc=Han}/u;
 const MIN_COVERAGE = 0.5;
 /** Words never contain a tab, and multi-line definitions leave many lines without one. */
 const MIN_TAB_COVERAGE = 0.2;
@@ -19,7 +21,8 @@ function scoreSeparator(sample: string, separator: string): number {
   const splitRecords = records.filter((cells) => cells.length > 1);
   const coverage = splitRecords.length / records.length;
   if (separator === '\t' && coverage >= MIN_TAB_COVERAGE) {
-    return splitRecords.some((cells) => cells.slice(1).some(Boolean)) ? 1 : MIN_TAB_COVERAGE;
+    const hasContent = splitRecords.some((cells) => cells.slice(1).some(Boolean));
+    return hasContent ? 0.85 + 0.15 * coverage : MIN_TAB_COVERAGE;
   }
   if (!(coverage >= MIN_COVERAGE)) return 0;
   const width = findMode(splitRecords.map((cells) => cells.length));
@@ -29,17 +32,19 @@ function scoreSeparator(sample: string, separator: string): number {
   return coverage * (0.7 + 0.3 * consistency) * (1 - 0.2 * proseShare);
 }
 
+function getFirstCell(line: string, separator: string): string {
+  return line.split(separator, 1).join('');
+}
+
 /** Terms rarely contain punctuation, so a separator that leaves another in the first cell loses points. */
 function getFirstCellPenalty(lines: string[], separator: string, rivals: string[]): number {
-  const isPreceded = (line: string) => {
-    const [firstCell = ''] = line.split(separator, 1);
-    return !line.startsWith('"') && rivals.some((rival) => firstCell.includes(rival));
-  };
+  const isPreceded = (line: string) => rivals.some((rival) => getFirstCell(line, separator).includes(rival));
   return separator === '\t' ? 0 : 0.1 * getShare(lines, isPreceded);
 }
 
 /** Returns the empty string for a list of bare words. */
-export function guessSeparator(sample: string): string {
+export function guessSeparator(text: string): string {
+  const sample = text.replace(QUOTED_CELL, 'cell');
   const lines = sample.split('\n').filter((line) => line.trim() !== '');
   const customSeparator = findMode(sample.match(CUSTOM_SEPARATOR) ?? []);
   // A run of semicolons or pipes is a row of empty cells.
@@ -54,7 +59,14 @@ export function guessSeparator(sample: string): string {
     ({ separator, score }) => score - getFirstCellPenalty(lines, separator, rivals),
   );
 
-  const spaceCoverage = getShare(lines, (line) => SPACE_SEPARATED_TERM.test(line));
-  const isSpaceSeparated = spaceCoverage >= MIN_COVERAGE && 0.9 * spaceCoverage > (best?.score ?? 0);
-  return isSpaceSeparated ? ' ' : (best?.separator ?? '');
+  const spacedLines = lines.filter((line) => SPACE_SEPARATED_TERM.test(line));
+  const spaceCoverage = spacedLines.length / lines.length;
+  if (!best) return spaceCoverage >= MIN_COVERAGE ? ' ' : '';
+  // In "give up v.放弃,停止", the comma comes after the meaning has begun.
+  const lateLines = spacedLines.filter(
+    (line) => /^[a-z]/i.test(line) && HAN.test(getFirstCell(line, best.separator)),
+  );
+  return 0.9 * spaceCoverage > best.score || lateLines.length / lines.length > MIN_COVERAGE
+    ? ' '
+    : best.separator;
 }

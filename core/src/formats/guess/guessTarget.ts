@@ -9,12 +9,16 @@ import type { Settings } from '../../model/settings';
 import type { Wordbook, WordbookForm } from '../../model/wordbook';
 import { getIncludedTables, listDeckNames, type ImportPlan } from '../importPlan';
 import type { ColumnRole } from '../source';
+import type { ColumnContent } from './columnContent';
 import { describeColumns } from './guessLayout';
 import { parseLanguageCell } from './languageNames';
 import { findMaxBy, findMode } from './statistics';
 
 const ANKI_DEFAULT_DECK = 'Default';
 const DETECTION_SAMPLE_LENGTH = 1000;
+const KANA = /[\p{sc=Hiragana}\p{sc=Katakana}]/u;
+/** The most widespread language of each non-Latin script that several share. */
+const SCRIPT_DEFAULT_TAGS = ['zh-Hans', 'ru', 'ar', 'hi'];
 
 function listRootDecks(plan: ImportPlan): string[] {
   return [...new Set(listDeckNames(plan).map((name) => name.split('::', 1).join('')))];
@@ -29,6 +33,22 @@ function guessName(plan: ImportPlan): string {
   return plan.tables.length > 1 ? `${fileTitle} – ${deck}` : fileTitle;
 }
 
+function detectColumnLanguage(
+  column: ColumnContent,
+  readings: ColumnContent | undefined,
+  defaultTag: string,
+): string {
+  if (column.script === 'cjk') {
+    // One word in Han characters could be Japanese, but a whole list without kana is Chinese.
+    const values = [...column.filledValues, ...(readings?.filledValues ?? [])];
+    if (values.some((value) => KANA.test(value))) return 'ja';
+  }
+  const text = column.filledValues.join(' ').slice(0, DETECTION_SAMPLE_LENGTH);
+  // Latin letters among another script are labels such as "adj.".
+  const ownText = column.script === 'latin' ? text : text.replace(/[a-z]/gi, '');
+  return resolveSourceLanguage(ownText, AUTO_LANGUAGE, [defaultTag, ...SCRIPT_DEFAULT_TAGS]);
+}
+
 /** The name and languages of a new wordbook for the plan's rows. */
 export function guessWordbookForm(
   plan: ImportPlan,
@@ -39,14 +59,12 @@ export function guessWordbookForm(
   const findColumn = (role: ColumnRole) => columns[mappedTable?.layout.roles.indexOf(role) ?? -1];
   function guessLanguage(textRole: ColumnRole, languageRole: ColumnRole, defaultTag: string): string {
     const column = findColumn(textRole);
-    const text = column?.filledValues.join(' ').slice(0, DETECTION_SAMPLE_LENGTH) ?? '';
-    const hasKana = /[\p{sc=Hiragana}\p{sc=Katakana}]/u.test(text);
-    // One word in Han characters could be Japanese, but a whole list without kana is Chinese.
-    const cjkTags = hasKana ? ['ja'] : [defaultTag, 'zh-Hans'];
+    const declaredTag = parseLanguageCell(findMode(findColumn(languageRole)?.filledValues ?? []) ?? '');
+    const readings = textRole === 'term' ? findColumn('phonetic') : undefined;
     return (
-      parseLanguageCell(findMode(findColumn(languageRole)?.filledValues ?? []) ?? '') ??
+      declaredTag ??
       column?.language ??
-      resolveSourceLanguage(text, AUTO_LANGUAGE, column?.script === 'cjk' ? cjkTags : [defaultTag])
+      (column ? detectColumnLanguage(column, readings, defaultTag) : defaultTag)
     );
   }
   const targetLang = guessLanguage('meaning', 'targetLang', settings.nativeLang);

@@ -5,7 +5,7 @@ import { FormatError } from '../formatError';
 export function decodeText(bytes: Uint8Array, encoding = 'utf-8'): string {
   try {
     const text = new TextDecoder(getBOMEncoding(bytes) ?? encoding, { fatal: true }).decode(bytes);
-    if (text.includes('\0')) throw new Error('The decoded text contains NUL');
+    if (/\0[^\0]\0/.test(text)) throw new Error('UTF-16 was decoded as single bytes');
     return text;
   } catch (cause) {
     throw new FormatError('wrongEncoding', `The bytes are not ${encoding} text`, { cause });

@@ -12,6 +12,8 @@ import { readQuizlet } from './quizlet';
 
 const SAMPLE_LENGTH = 32_000;
 const EXCEL_SEPARATOR_LINE = /^"?sep=(.)"?(?=\n)/;
+/** The code fence or table rule of a list copied from a chat or a README. */
+const MARKDOWN_LINE = /^(```\w*|\|( ?:?-{3,}:? ?\|)+)$/gm;
 /** RTF, XML, HTML and JSON are text, but their lines are not words. */
 const DOCUMENT_START =
   /^\s*(\{\\rtf|<\?xml|<!doctype html|<html[\s>]+<|(\[\s*)?\{\s*"[^"\n]*"\s*:|\[\s*[["])/i;
@@ -48,17 +50,19 @@ export async function readText(
 ): Promise<Source> {
   const decodedText = decodeText(bytes, options.encoding)
     .replace(/\r+\n?/g, '\n')
-    .replaceAll('\ufeff', '');
-  const text = decodedText.replace(EXCEL_SEPARATOR_LINE, '');
+    .replace(/[\ufeff\0]/g, '');
+  const text = decodedText.replace(/^\s*[`|]/.test(decodedText) ? MARKDOWN_LINE : EXCEL_SEPARATOR_LINE, '');
   const ankiHeader = parseAnkiHeader(text);
   const sample = text.slice(0, SAMPLE_LENGTH);
+  if (!/[^\s,;|"]/.test(text)) throw new FormatError('empty', 'The text has only separators');
   if (DOCUMENT_START.test(sample))
     throw new FormatError('unknownFormat', 'The text is a structured document');
 
   const separator =
     options.separator ??
     EXCEL_SEPARATOR_LINE.exec(decodedText)?.[1] ??
-    ankiHeader.separator ??
+    // A spreadsheet may have saved an Anki export with another separator than its header names.
+    (sample.includes(ankiHeader.separator ?? '') ? ankiHeader.separator : undefined) ??
     guessSeparator(sample);
   const format =
     options.format ?? (ankiHeader.settings.size > 0 ? 'ankiText' : guessTextFormat(sample, separator));
