@@ -9,7 +9,9 @@ export const pairSeparators = [' - ', ' – ', ' — ', '=', ':', '：', '，'];
 
 /** A run such as `/////` or `::`, which people choose in Quizlet because no card contains it. */
 const CUSTOM_SEPARATOR = /(?<=[^\n/\\|#*@~$%^&+=:;_<>-])([/\\|#*@~$%^&+=:;_<>-]{2,})/g;
-const QUOTED_CELL = /(?<=^|[\n\t,;|])"[^"]*(?:""[^"]*)*"(?=[\n\t,;|]|$)/g;
+/** Tabs and punctuation inside the quoted cells of a CSV file say nothing about its separator. */
+const QUOTED_CSV_CELL = /(?<=[,;])"[^"]*(?:""[^"]*)*"(?=[\n,;]|$)|(?<=^|\n)"[^"]*(?:""[^"]*)*"(?=[,;])/g;
+const SETTING_LINES = /^(#[a-z ]+:.*\n)+/i;
 const HAN = /\p{sc=Han}/u;
 const MIN_COVERAGE = 0.5;
 /** Words never contain a tab, and multi-line definitions leave many lines without one. */
@@ -44,7 +46,7 @@ function getFirstCellPenalty(lines: string[], separator: string, rivals: string[
 
 /** Returns the empty string for a list of bare words. */
 export function guessSeparator(text: string): string {
-  const sample = text.replace(QUOTED_CELL, 'cell');
+  const sample = text.replace(SETTING_LINES, '').replace(QUOTED_CSV_CELL, 'cell');
   const lines = sample.split('\n').filter((line) => line.trim() !== '');
   const customSeparator = findMode(sample.match(CUSTOM_SEPARATOR) ?? []);
   // A run of semicolons or pipes is a row of empty cells.
