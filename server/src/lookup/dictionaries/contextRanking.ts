@@ -4,6 +4,7 @@ import { isFunctionWord } from './english/supplement';
 import { subjectKeywords } from './subjectKeywords';
 import type { DictionaryRequest } from './types';
 
+const MAX_CACHED_STEM_COUNT = 50_000;
 /** Words that definitions of any sense are full of. */
 const GENERIC_WORDS = new Set(
   'make made get got take go put use used using usually especially person thing act sth sb etc'.split(' '),
@@ -17,13 +18,29 @@ export interface SenseText {
   related?: string;
 }
 
+/** Stemming dominates the ranking of senses, whose definitions repeat a small vocabulary. */
+const stemCache = new Map<string, string>();
+
+/** Empty for a word that says nothing about a sense. */
+function getContentStem(word: string): string {
+  const cachedStem = stemCache.get(word);
+  if (cachedStem !== undefined) return cachedStem;
+  if (stemCache.size >= MAX_CACHED_STEM_COUNT) stemCache.clear();
+  const stem = isFunctionWord(word) || GENERIC_WORDS.has(word) ? '' : stemmer(word);
+  stemCache.set(word, stem);
+  return stem;
+}
+
 export function listContentStems(text: string): Set<string> {
   const words = text.toLowerCase().match(/[a-z]{2,}/g) ?? [];
-  return new Set(words.filter((word) => !isFunctionWord(word) && !GENERIC_WORDS.has(word)).map(stemmer));
+  return new Set(words.map(getContentStem).filter(Boolean));
 }
 
 export function countSharedStems(stems: Set<string>, otherStems: Set<string>): number {
-  return [...stems].filter((stem) => otherStems.has(stem)).length;
+  if (stems.size > otherStems.size) return countSharedStems(otherStems, stems);
+  let sharedCount = 0;
+  for (const stem of stems) if (otherStems.has(stem)) sharedCount++;
+  return sharedCount;
 }
 
 export function hasContext({ glossHint, subject, sentence }: DictionaryRequest): boolean {

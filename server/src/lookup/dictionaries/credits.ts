@@ -6,7 +6,7 @@ export const bundledCredits = {
     license: 'WordNet License',
     url: 'https://wordnet.princeton.edu',
   },
-  supplement: { name: 'English supplement (model-written)', license: '', url: '' },
+  supplement: { name: 'Everyday English supplement (model-written)', license: '', url: '' },
   cmu: {
     name: 'CMU Pronouncing Dictionary',
     license: 'BSD-2-Clause',

@@ -1,9 +1,11 @@
-import type { Credit, Entry, UsageFacts } from '@flashcard/core/model/lookup';
+import type { Credit, Entry, UsageFacts as BaseUsageFacts } from '@flashcard/core/model/lookup';
 import type { DictionaryRequest, RankedSense } from './types';
 
 export const MAX_MEANING_COUNT = 4;
 export const MAX_EXAMPLE_COUNT = 3;
 export const MAX_RELATED_WORD_COUNT = 6;
+
+export type UsageFacts = BaseUsageFacts & { commonerWords: string[]; wordFamily: string[] };
 
 export interface DictionaryEntry extends Omit<Entry, 'nuance'> {
   senses: RankedSense[];
@@ -12,9 +14,16 @@ export interface DictionaryEntry extends Omit<Entry, 'nuance'> {
   credits: Credit[];
 }
 
+export interface EnglishSenseSummary extends RankedSense {
+  synonyms: string[];
+  isVeryCommon: boolean;
+  /** False if the form of the query or its context put this sense before the usual one. */
+  isEverydaySense: boolean;
+}
+
 export interface EntryRequest extends DictionaryRequest {
   /** For a translation of an English word: the sense that ranks first in English. */
-  englishSense?: RankedSense & { synonyms: string[]; isVeryCommon: boolean };
+  englishSense?: EnglishSenseSummary;
 }
 
 /** One source of meanings for one language pair. */
@@ -43,6 +52,8 @@ export const emptyUsageFacts: UsageFacts = {
   regions: [],
   patterns: [],
   measureWords: [],
+  commonerWords: [],
+  wordFamily: [],
   variants: [],
 };
 

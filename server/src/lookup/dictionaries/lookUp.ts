@@ -93,6 +93,8 @@ export async function lookUp(sources: Sources, request: DictionaryRequest): Prom
     sourceLang: resolvedTag,
     meaningLang: null,
     missReason: supportedTags.includes(likeliestTag) ? 'unknownWord' : 'unsupportedLanguage',
-    suggestions: await suggestHeadwords(usableDictionaries, likeliestTag, query),
+    suggestions: request.skipsSuggestions
+      ? []
+      : await suggestHeadwords(usableDictionaries, likeliestTag, query),
   });
 }

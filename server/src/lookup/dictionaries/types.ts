@@ -1,8 +1,13 @@
 import type { Credit, LookupRequest, LookupResult } from '@flashcard/core/model/lookup';
 
 export interface DictionaryRequest extends LookupRequest {
-  /** A few English words that describe the intended sense, such as "sloping land" for "bank". */
+  /**
+   * The intended meaning in English, with ";" between senses: "a metal coil; to jump" for "spring".
+   * An English entry then has only the related words and examples of senses that match it.
+   */
   glossHint?: string;
+  /** Saves the search for spelling suggestions where a miss is not shown. */
+  skipsSuggestions?: boolean;
 }
 
 export interface RankedSense {

@@ -1,4 +1,4 @@
-import type { UsageFacts } from '@flashcard/core/model/lookup';
+import type { UsageFacts } from './dictionary';
 
 const frequencySentences = {
   veryCommon: 'A very common word.',
@@ -18,7 +18,8 @@ export function formatUsageNote(facts: UsageFacts): string {
     formatList('Field', facts.subjects),
     formatList('Region', facts.regions),
     formatList('How it is used', facts.patterns),
-    formatList('Counted with', facts.measureWords),
+    formatList('A similar everyday word', facts.commonerWords),
+    formatList('Word family', facts.wordFamily),
     formatList('Also written', facts.variants),
   ]
     .filter(Boolean)

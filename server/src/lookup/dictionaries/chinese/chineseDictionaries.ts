@@ -5,19 +5,7 @@ import { loadCedict, type Cedict } from './cedict';
 import { findChineseEntry } from './chineseEntry';
 import { findChineseTranslation } from './englishToChinese';
 import type { ChineseScript } from './glosses';
-
-const MAX_SEGMENT_LENGTH = 6;
-
-/** Splits `characters` into the longest headwords from left to right, skipping unknown characters. */
-function splitIntoHeadwords(cedict: Cedict, characters: string[]): string[] {
-  if (characters.length === 0) return [];
-  for (let length = MAX_SEGMENT_LENGTH; length > 0; length--) {
-    const segment = characters.slice(0, length).join('');
-    if (cedict.hasHeadword(segment))
-      return [segment, ...splitIntoHeadwords(cedict, characters.slice(length))];
-  }
-  return splitIntoHeadwords(cedict, characters.slice(1));
-}
+import { splitIntoSegments } from './segments';
 
 /** The words that typed pinyin can stand for, or the words of a Chinese phrase. */
 function suggestHeadwords(cedict: Cedict, query: string, script: ChineseScript): string[] {
@@ -28,7 +16,7 @@ function suggestHeadwords(cedict: Cedict, query: string, script: ChineseScript):
   );
   return [
     ...homophones.map((record) => record[script]),
-    ...splitIntoHeadwords(cedict, query.match(/\p{Script=Han}/gu) ?? []),
+    ...splitIntoSegments(cedict, query.replace(/\P{Script=Han}/gu, ' ')).filter(cedict.hasHeadword),
   ];
 }
 

@@ -4,6 +4,7 @@ import { rankByContext } from '../contextRanking';
 import { bundledCredits } from '../credits';
 import {
   emptyEntry,
+  emptyUsageFacts,
   listDistinct,
   MAX_MEANING_COUNT,
   omitOffensiveSenses,
@@ -131,12 +132,11 @@ export function findChineseEntry(
     grammar: measureWords.length > 0 ? `measure word: ${measureWords.join(', ')}` : '',
     senses: [...rankedSenses, ...otherMeanings.map((gloss) => ({ pos: '', gloss }))],
     usageFacts: {
+      ...emptyUsageFacts,
       frequency: getFrequencyBand(statistics?.rank),
       registers,
       subjects,
       regions,
-      patterns: [],
-      measureWords,
       variants: listDistinct([record.simplified, record.traditional]).filter((form) => form !== headword),
     },
     credits: [bundledCredits.cedict],

@@ -8,7 +8,7 @@ export type ChineseScript = 'simplified' | 'traditional';
 const REFERENCE_PATTERN = /([^\s|[\](),:;"]+)(?:\|([^\s|[\](),:;"]+))?\[([^\]]+)\]/g;
 const SCRIPT_PAIR_PATTERN = /([^\s|(),:;"]+)\|([^\s|(),:;"]+)/g;
 const MEASURE_WORDS_PATTERN = / ?\(?CL: ?((?:[^\]]+\],? ?)+)\)?/;
-const PRONUNCIATION_NOTE_PATTERN = /^(?:\w+\.? ){1,2}pr\. .*| ?\((?:\w+\.? ){1,2}pr\. [^)]*\)/g;
+const PRONUNCIATION_NOTE_PATTERN = /^(?:\w+\.? ){1,2}pr\. .*| ?\([^()]*\bpr\. [^)]*\)/g;
 const CROSS_REFERENCE_PATTERN =
   /^(?:\([^)]*\) )?(?:(?:\w+ )?(?:variant|form) of|see|see also|same as|also written) [^a-z]/;
 const NOTE_PATTERN =

@@ -5,7 +5,7 @@ import { hasRestrictedUse, isCrossReference, isDefinition, listReferences } from
 
 /** Model-written: frequent words whose reading on their own is not the one that their compounds suggest. */
 const everydayReadings = new Set(
-  '吧ba5 差cha4 都dou1 教jiao1 累lei4 重zhong4 更geng4 為wei4 切qie1 呀ya5 啦la5 薄bao2 幹gan4 地di4 得de2 長chang2 只zhi3'.split(
+  '吧ba5 差cha4 都dou1 教jiao1 累lei4 重zhong4 更geng4 為wei4 切qie1 呀ya5 啦la5 薄bao2 幹gan4 地di4 得de2 長chang2 只zhi3 裡li3'.split(
     ' ',
   ),
 );

@@ -9,6 +9,8 @@ import { isName, scoreRecord } from './readings';
 export const POS_MATCH_SCORE = 3;
 /** Only this many candidates are compared with their homographs. */
 const SHORTLIST_LENGTH = 8;
+/** Above this count, a word is common enough. */
+const MAX_COUNT = 8000;
 
 export interface TranslationCandidate {
   record: CedictRecord;
@@ -19,13 +21,19 @@ export interface TranslationCandidate {
   score: number;
 }
 
-/** Basic English words have basic Chinese equivalents (吃 for "eat"). Others have equivalents of two characters. */
-function scoreWord(cedict: Cedict, record: CedictRecord, isVeryCommon = false): number {
+/**
+ * A character owes its count to its first gloss, so it is trusted only there and only for basic English
+ * words: 吃 for "eat". Other English words have equivalents of two characters.
+ */
+function scoreWord(cedict: Cedict, record: CedictRecord, isBasicMatch: boolean): number {
   const count = (cedict.statistics.get(record.simplified)?.count ?? 0) + 3;
-  const isCharacter = record.simplified.length === 1;
   const measureWordScore = record.english.some((gloss) => gloss.includes('CL:')) ? 0.7 : 0;
-  if (isVeryCommon) return measureWordScore + 0.7 * Math.log(count) - (isCharacter ? 0.8 : 0);
-  return measureWordScore + 0.6 * Math.log(Math.min(count, 8000)) - (isCharacter ? 2 : 0);
+  const characterPenalty = isBasicMatch ? 0.2 : 2;
+  return (
+    measureWordScore +
+    0.6 * Math.log(Math.min(count, MAX_COUNT)) -
+    (record.simplified.length === 1 ? characterPenalty : 0)
+  );
 }
 
 /** Any note narrows a gloss. A register, a region or use in compounds only narrows it most. */
@@ -44,18 +52,18 @@ function createCandidates(
 ): TranslationCandidate[] {
   const key = query.toLowerCase();
   const definitions = record.english.filter(isDefinition);
-  const recordScore =
-    scoreWord(cedict, record, englishSense?.isVeryCommon) -
-    0.4 * Math.log(definitions.length) -
-    (isName(record) === /^[A-Z]./.test(query) ? 0 : 3);
+  const recordPenalty =
+    0.4 * Math.log(definitions.length) + (isName(record) === /^[A-Z]./.test(query) ? 0 : 3);
   return definitions.flatMap((gloss, glossIndex) => {
     if (!gloss.toLowerCase().includes(key)) return [];
     const equivalentIndex = listEquivalents(gloss).findIndex(
       (equivalent) => toEquivalentKey(equivalent) === key,
     );
     const isVerb = gloss.includes(`to ${key}`);
+    const isBasicMatch = glossIndex === 0 && englishSense?.isVeryCommon === true;
     const score =
-      recordScore -
+      scoreWord(cedict, record, isBasicMatch) -
+      recordPenalty -
       Math.log((glossIndex + 1) * (equivalentIndex + 1)) -
       measureNotePenalty(gloss) -
       (definitions.slice(0, glossIndex + 1).some((earlier) => earlier.startsWith('fig. ')) ? 2 : 0) +

@@ -18,7 +18,10 @@ function findSyllableStart(phonemes: string[], vowelIndex: number): number {
 /** Converts "IH0 F EH1 M ER0 AH0 L" to "ɪˈfɛmərəl", in the style of learners' dictionaries. */
 export function convertArpabetToIpa(arpabet: string): string {
   // The r of ER is a phoneme of its own, because it can start the next syllable, as in "arrive".
-  const phonemes = arpabet.replace(/(ER\d)(?! R)/g, '$1 R').split(' ');
+  const phonemes = arpabet
+    .replace(/IY2(?=$| AH0)/, 'IY0')
+    .replace(/(ER\d)(?! R)/g, '$1 R')
+    .split(' ');
   const symbols = phonemes.map(
     (phoneme) => ipaByPhoneme[phoneme] ?? ipaByPhoneme[phoneme.slice(0, 2)] ?? phoneme.toLowerCase(),
   );

@@ -1,5 +1,6 @@
 import { bundledCredits } from '../credits';
 import {
+  emptyUsageFacts,
   listDistinct,
   listDistinctBy,
   prefixLabels,
@@ -10,16 +11,19 @@ import type { DictionaryRequest } from '../types';
 import type { EnglishData } from './englishData';
 import { collectExamples } from './examples';
 import { getFrequencyBand } from './frequency';
+import { selectHintedSenses } from './glossHint';
 import { findLemmas, matchHeadword, toEnglishKey } from './headwords';
 import { formatIrregularForms } from './irregularForms';
 import { findInflections } from './morphology';
 import { findPatterns } from './patterns';
 import { findPronunciation } from './pronunciation';
 import { collectAntonyms, collectSynonyms, findVariantSpellings } from './relatedWords';
-import { listSenses, type EnglishSense } from './senses';
-import { rankSenses, selectSenses } from './senseSelection';
+import { listAbbreviationSenses, listSenses, type EnglishSense } from './senses';
+import { rankSenses } from './senseRanking';
+import { selectSenses } from './senseSelection';
 import { isFunctionWord } from './supplement';
 import { formatPunctuation } from './synset';
+import { findCommonerWords, findWordFamily } from './usageWords';
 
 /** A definition up to the first semicolon that is outside parentheses and past 70 characters. */
 const LEADING_CLAUSES_PATTERN = /^.{70,}?;(?![^(]*\))/;
@@ -52,13 +56,20 @@ function formatMeaning(sense: EnglishSense, headword: string, showsPos: boolean)
 
 function listTranslationQueries(
   senses: EnglishSense[],
-  headword: string,
+  everydaySense: EnglishSense | undefined,
   isVeryCommon: boolean,
 ): EnglishEntry['translationQueries'] {
+  const isEverydaySense = senses[0] === everydaySense || senses[0]?.inflectedLemma !== undefined;
   return listDistinctBy(senses, ({ inflectedLemma }) => inflectedLemma).map(
-    ({ inflectedLemma, pos, gloss, synset }) => ({
-      query: inflectedLemma ?? headword,
-      englishSense: { pos, gloss: shortenGloss(gloss), synonyms: synset?.words ?? [], isVeryCommon },
+    ({ inflectedLemma, spelling, pos, gloss, synset }) => ({
+      query: inflectedLemma ?? spelling,
+      englishSense: {
+        pos,
+        gloss: shortenGloss(gloss),
+        synonyms: synset?.words ?? [],
+        isVeryCommon,
+        isEverydaySense,
+      },
     }),
   );
 }
@@ -70,8 +81,14 @@ export function findEnglishEntry(data: EnglishData, request: DictionaryRequest):
   if (!match) return null;
   const { lemma } = match;
   const inflections = match.pos || isFunctionWord(lemma) ? [] : findInflections(wordnet, lemma);
-  const rankedSenses = rankSenses(wordnet, listSenses(wordnet, lemma, inflections), match, request);
-  const senses = selectSenses(rankedSenses, request.query);
+  const allSenses = [
+    ...listSenses(wordnet, lemma, inflections),
+    ...listAbbreviationSenses(wordnet, lemma, request.query),
+  ];
+  const rankedSenses = rankSenses(wordnet, allSenses, match, request);
+  const senses = request.glossHint
+    ? selectHintedSenses(rankedSenses, request.glossHint)
+    : selectSenses(rankedSenses, request.query);
   const [firstSense] = senses;
   if (!firstSense) return null;
 
@@ -98,19 +115,21 @@ export function findEnglishEntry(data: EnglishData, request: DictionaryRequest):
     examples: collectExamples(wordnet, senses).map((src) => ({ src, tgt: '' })),
     senses: [...senses, ...rankedSenses.filter((sense) => !senses.includes(sense))],
     usageFacts: {
+      ...emptyUsageFacts,
       frequency,
       ...firstSense.labels,
       patterns: findPatterns(firstSense),
-      measureWords: [],
+      commonerWords: findCommonerWords(data, firstSense, frequency),
+      wordFamily: findWordFamily(data, firstSense),
       variants,
     },
     otherLemmas: findLemmas(wordnet, match.pos ? key : lemma).filter((other) => other !== lemma),
     credits: [
-      ...(senses.some((sense) => !sense.example) ? [bundledCredits.wordnet] : []),
-      ...(senses.some((sense) => sense.example) ? [bundledCredits.supplement] : []),
+      ...(senses.some((sense) => sense.synset ?? !sense.isModelWritten) ? [bundledCredits.wordnet] : []),
+      ...(senses.some((sense) => sense.isModelWritten) ? [bundledCredits.supplement] : []),
       ...(phonetic ? [bundledCredits.cmu] : []),
       ...(frequency ? [bundledCredits.subtlex] : []),
     ],
-    translationQueries: listTranslationQueries(senses, headword, frequency === 'veryCommon'),
+    translationQueries: listTranslationQueries(senses, allSenses[0], frequency === 'veryCommon'),
   };
 }

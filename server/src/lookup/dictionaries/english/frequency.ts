@@ -1,5 +1,6 @@
 import type { UsageFacts } from '@flashcard/core/model/lookup';
 import { readPackageJson, visitInBatches } from '../loading';
+import { findSupplementSenses } from './supplement';
 
 /** SCOWL's dictionary sizes: 10 holds the commonest words, 35 a small dictionary, 60 a large one. */
 const SCOWL_SIZES = [10, 20, 35, 40, 50, 55, 60];
@@ -46,5 +47,7 @@ export function getFrequencyBand(frequencies: Frequencies, word: string): UsageF
   const scowlSize = frequencies.scowlSizes.get(word) ?? Infinity;
   if (rank <= 1500) return 'veryCommon';
   if (rank <= 5000 || scowlSize <= 10 || (rank <= 9000 && scowlSize <= 20)) return 'common';
-  return rank <= 15_000 || scowlSize <= 35 ? 'lessCommon' : 'rare';
+  if (rank <= 15_000 || scowlSize <= 35) return 'lessCommon';
+  // Both lists are older than words such as "selfie".
+  return findSupplementSenses(word).length > 0 ? null : 'rare';
 }

@@ -1,6 +1,6 @@
 import { toTermKey } from '@flashcard/core/model/text';
 import { listDistinct, sortByScore } from '../dictionary';
-import { findBaseForm, findInflections } from './morphology';
+import { findBaseForm, findInflections, hasPos } from './morphology';
 import { findSupplementSenses, isFunctionWord } from './supplement';
 import type { WordNetPos } from './synset';
 import type { WordNet } from './wordnet';
@@ -32,13 +32,11 @@ export function isHeadword(wordnet: WordNet, key: string): boolean {
   return findSupplementSenses(key).length > 0 || wordnet.hasLemma(key);
 }
 
-function isVerb(wordnet: WordNet, key: string): boolean {
-  return wordnet.hasLemma(key, 'verb') || findSupplementSenses(key).some(({ pos }) => pos === 'verb');
-}
-
 export function isPhrasalVerb(wordnet: WordNet, key: string): boolean {
   const particles = key.split(' ').slice(1);
-  return particles.length > 0 && particles.every((word) => PARTICLES.has(word)) && isVerb(wordnet, key);
+  return (
+    particles.length > 0 && particles.every((word) => PARTICLES.has(word)) && hasPos(wordnet, key, 'verb')
+  );
 }
 
 /** The headwords that the word `form` is or inflects, likeliest first. */
@@ -52,10 +50,7 @@ export function findLemmas(wordnet: WordNet, form: string): string[] {
   const candidates = isHeadword(wordnet, form)
     ? [{ lemma: form, weight: wordnet.countTags(form) + 1 }, ...inflections]
     : inflections;
-  if (candidates.length > 0)
-    return listDistinct(sortByScore(candidates, ({ weight }) => weight).map(({ lemma }) => lemma));
-  const singular = form.replace(/s$/, '');
-  return findSupplementSenses(singular).some(({ pos }) => pos === 'noun') ? [singular] : [];
+  return listDistinct(sortByScore(candidates, ({ weight }) => weight).map(({ lemma }) => lemma));
 }
 
 /** Matches "gave up", "made up her mind" and "turned the light off". */
@@ -70,7 +65,7 @@ function matchVerbPhrase(wordnet: WordNet, key: string): HeadwordMatch | undefin
   const verbs = listDistinct([firstWord, findBaseForm(wordnet, firstWord, 'verb')]);
   const lemma = tails
     .flatMap((ending) => verbs.map((verb) => `${verb} ${ending}`.trim()))
-    .find((candidate) => isVerb(wordnet, candidate));
+    .find((candidate) => hasPos(wordnet, candidate, 'verb'));
   return lemma ? { lemma, pos: 'verb' } : undefined;
 }
 

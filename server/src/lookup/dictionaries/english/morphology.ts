@@ -2,6 +2,7 @@ import adjectiveExceptions from 'wink-lexicon/src/wn-adjective-exceptions.js';
 import nounExceptions from 'wink-lexicon/src/wn-noun-exceptions.js';
 import verbExceptions from 'wink-lexicon/src/wn-verb-exceptions.js';
 import { sortByScore } from '../dictionary';
+import { contentWordSenses } from './supplement';
 import type { WordNet } from './wordnet';
 
 type InflectedPos = 'noun' | 'verb' | 'adjective';
@@ -44,6 +45,12 @@ export interface Inflection {
   weight: number;
 }
 
+export function hasPos(wordnet: WordNet, lemma: string, pos: InflectedPos): boolean {
+  return (
+    wordnet.hasLemma(lemma, pos) || (contentWordSenses.get(lemma) ?? []).some((sense) => sense.pos === pos)
+  );
+}
+
 export function findBaseForm(wordnet: WordNet, form: string, pos: InflectedPos): string | undefined {
   const irregularLemma = exceptions[pos][form];
   if (irregularLemma === form) return undefined;
@@ -51,7 +58,7 @@ export function findBaseForm(wordnet: WordNet, form: string, pos: InflectedPos):
   if (!INFLECTED_ENDING_PATTERN.test(form)) return undefined;
   for (const [suffix, replacement] of suffixRules[pos]) {
     const lemma = form.replace(suffix, replacement);
-    if (lemma !== form && wordnet.hasLemma(lemma, pos)) return lemma;
+    if (lemma !== form && hasPos(wordnet, lemma, pos)) return lemma;
   }
   return undefined;
 }

@@ -1,6 +1,6 @@
 import { listDistinct, MAX_RELATED_WORD_COUNT, sortByScore } from '../dictionary';
 import type { EnglishData } from './englishData';
-import { containsProfanity } from './profanity';
+import { containsProfanity, getProfanityRating } from './profanity';
 import { findSenseLabels } from './senseLabels';
 import { isExplicit, type EnglishSense } from './senses';
 import { findPointers, type Synset } from './synset';
@@ -36,7 +36,11 @@ function hasMainSense({ wordnet }: EnglishData, word: string, synset: Synset): b
 /** Other spellings of the headword, such as "colour" for "color". */
 export function findVariantSpellings({ synset, spelling }: EnglishSense): string[] {
   return (synset?.words ?? []).filter(
-    (word) => word[0] === spelling[0] && word !== spelling && toSpellingKey(word) === toSpellingKey(spelling),
+    (word) =>
+      word[0] === spelling[0] &&
+      word !== spelling &&
+      !word.endsWith('.') &&
+      toSpellingKey(word) === toSpellingKey(spelling),
   );
 }
 
@@ -57,7 +61,8 @@ function findSimilarAdjectives(data: EnglishData, synset: Synset): string[] {
 
 function findSynonyms(data: EnglishData, sense: EnglishSense, isFirstSense: boolean): string[] {
   const { synset } = sense;
-  if (!synset || isExplicit(sense)) return [];
+  if (!synset || isExplicit(sense) || (sense.pos === 'noun' && getProfanityRating(sense.spelling) === 2))
+    return [];
   const spellings = [sense.spelling.toLowerCase(), ...findVariantSpellings(sense)];
   const synonyms = synset.words.filter(
     (word) =>
@@ -70,10 +75,11 @@ function findSynonyms(data: EnglishData, sense: EnglishSense, isFirstSense: bool
   return findSimilarAdjectives(data, synset).filter((word) => !spellings.includes(word));
 }
 
-/** The list does not say which sense a word belongs to, so it keeps to the first part of speech. */
+/** The list does not say which sense a word belongs to, so it keeps to two senses of one part of speech. */
 export function collectSynonyms(data: EnglishData, senses: EnglishSense[]): string[] {
   const synonyms = senses
     .filter(({ pos }) => pos === senses[0]?.pos)
+    .slice(0, 2)
     .flatMap((sense, index) =>
       sortByScore(findSynonyms(data, sense, index === 0), (word) => -word.split(' ').length).slice(
         0,
@@ -93,7 +99,10 @@ function findAntonyms(data: EnglishData, { synset, wordNumber }: EnglishSense): 
   return pointers.flatMap((pointer) => {
     const target = data.wordnet.readSynset(pointer);
     const word = target.words[pointer.targetWordNumber - 1];
-    return word && isUsableWord(data, target, word) ? word : [];
+    // Every number is a satellite of "cardinal" or "ordinal", which are not its opposites.
+    return word && !(synset.isSatellite && /^(card|ord)inal$/.test(word)) && isUsableWord(data, target, word)
+      ? word
+      : [];
   });
 }
 

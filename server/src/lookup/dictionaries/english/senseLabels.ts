@@ -39,6 +39,12 @@ const ENGLISH_SPEAKING_REGIONS = [
   'Australia',
 ];
 
+/** A synset with a note such as "`scotch' is used only informally" has that register for one word only. */
+function hasNoteOnSynonym({ words, definition, exampleText }: Synset, wordNumber: number): boolean {
+  const notedWords = words.filter((word) => `${definition}${exampleText}`.includes(`\`${word}'`));
+  return notedWords.length > 0 && !notedWords.includes(words[wordNumber - 1] ?? '');
+}
+
 export function findSenseLabels(wordnet: WordNet, synset: Synset, wordNumber: number): SenseLabels {
   const statedRegisters = registerPatterns
     .filter(([pattern]) => pattern.test(synset.definition))
@@ -48,11 +54,11 @@ export function findSenseLabels(wordnet: WordNet, synset: Synset, wordNumber: nu
     listDistinct(
       findPointers(synset, relation, wordNumber).map((pointer) => wordnet.readSynset(pointer).words[0]),
     );
+  const pointedRegisters = findDomains('usage')
+    .map((domain) => registerByUsageDomain[domain])
+    .filter((register) => register === 'offensive' || !hasNoteOnSynonym(synset, wordNumber));
   return {
-    registers: listDistinct([
-      ...findDomains('usage').map((domain) => registerByUsageDomain[domain]),
-      ...statedRegisters,
-    ]),
+    registers: listDistinct([...pointedRegisters, ...statedRegisters]),
     subjects: findDomains('subject'),
     regions: findDomains('region').filter((region) => ENGLISH_SPEAKING_REGIONS.includes(region)),
   };

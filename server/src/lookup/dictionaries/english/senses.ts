@@ -11,7 +11,7 @@ import type { SenseAddress, WordNet } from './wordnet';
 /** High enough that senses which the corpus lacks are not shown beside a promoted one. */
 const MIN_EVERYDAY_WEIGHT = 10;
 const EXPLICIT_DEFINITION_PATTERN =
-  /sexual(ly)? (intercourse|arous|attract|promisc|relation|activit|stimul)|orgasm|genital|penis|prostitut|masturbat|(unattractive|ugly).* woman/;
+  /sexual(ly)? (intercourse|arous|attract|promisc|relation|activit|stimul)|stimulate sexually|orgasm|genital|penis|prostitut|masturbat|(unattractive|ugly).* woman/;
 
 export interface EnglishSense extends RankedSense {
   /** The headword as this sense capitalises it. */
@@ -23,17 +23,24 @@ export interface EnglishSense extends RankedSense {
   synset?: Synset;
   /** The one-based index of the headword in `synset.words`. */
   wordNumber: number;
-  /** Present where the sense is from the supplement. */
+  /** Whether the supplement or `everydaySenses` put this sense first. */
+  isPromoted?: boolean;
+  isModelWritten?: boolean;
   example?: string;
   /** Present where the sense only says that the headword is a form of this lemma. */
   inflectedLemma?: string;
 }
 
-const noLabels: SenseLabels = { registers: [], subjects: [], regions: [] };
+export const noLabels: SenseLabels = { registers: [], subjects: [], regions: [] };
 
-/** Among equal counts, sense numbers decide, except that a banana or a cucumber comes before its plant. */
-function weighSense({ tagCount, senseNumber }: SenseAddress, { isPlant }: Synset): number {
-  return tagCount + 1 - senseNumber / 100 - (isPlant ? 0.015 : 0);
+/** Sense numbers break ties, but a specialists' sense follows general ones, and a plant follows its fruit. */
+function weighSense(
+  { tagCount, senseNumber }: SenseAddress,
+  { category }: Synset,
+  { subjects }: SenseLabels,
+): number {
+  const position = senseNumber + (category === 'plant' ? 1.5 : 0) + (subjects.length > 0 ? 1.5 : 0);
+  return tagCount + 1 - position / 100;
 }
 
 export function isExplicit({ labels, gloss }: EnglishSense): boolean {
@@ -56,19 +63,30 @@ function readSense(wordnet: WordNet, lemma: string, address: SenseAddress): Engl
     pos: address.pos,
     gloss: synset.definition,
     spelling: synset.words[wordIndex] ?? lemma,
-    weight: weighSense(address, synset) * (isPerson ? 0.01 : isUntaggedName ? 0.1 : 1),
+    weight: weighSense(address, synset, labels) * (isPerson ? 0.01 : isUntaggedName ? 0.1 : 1),
     labels,
     synset,
     wordNumber: wordIndex + 1,
   };
 }
 
-/** An ordinary word loses its offensive and explicit side senses. A profanity keeps them, as a warning. */
+function readSenses(wordnet: WordNet, lemma: string): EnglishSense[] {
+  return wordnet.findSenses(lemma).map((address) => readSense(wordnet, lemma, address));
+}
+
+/** Drops explicit and insulting side senses. A possible profanity keeps those labelled offensive, as a warning. */
 function omitUnsuitableSenses(lemma: string, senses: EnglishSense[]): EnglishSense[] {
-  if (getProfanityRating(lemma) > 0) return senses;
-  const suitableSenses = senses.filter((sense, index) =>
-    index === 0 ? !sense.labels.registers.includes('offensive') : !isExplicit(sense),
-  );
+  // WordNet seldom labels the names of animals and foods that insult people, such as "cow".
+  const namesAnimalOrFood = ['animal', 'food'].includes(senses[0]?.synset?.category ?? '');
+  const suitableSenses = senses.filter((sense, index) => {
+    if (sense.labels.registers.includes('offensive')) return getProfanityRating(lemma) > 0;
+    const isInsult =
+      namesAnimalOrFood &&
+      sense.synset?.category === 'person' &&
+      sense.spelling === lemma &&
+      sense.weight < 1;
+    return index === 0 || !(isInsult || isExplicit(sense));
+  });
   return suitableSenses.length > 0 ? suitableSenses : senses;
 }
 
@@ -99,22 +117,27 @@ function promoteEverydaySenses(lemma: string, senses: EnglishSense[]): EnglishSe
       wordNumber: 0,
       ...takeSense(sense.replacedPhrase),
       ...sense,
+      isModelWritten: true,
       labels: noLabels,
     })),
     ...everydayPhrases.flatMap((phrase) => takeSense(phrase) ?? []),
   ];
-  return [...promotedSenses.map((sense) => ({ ...sense, weight })), ...otherSenses];
+  return [...promotedSenses.map((sense) => ({ ...sense, weight, isPromoted: true })), ...otherSenses];
 }
 
 /** Every sense of `lemma`, the everyday one first, with one sense for each of `inflections`. */
 export function listSenses(wordnet: WordNet, lemma: string, inflections: Inflection[]): EnglishSense[] {
   // WordNet's entries for function words are other words: helium for "he", Oregon for "or".
-  const senses = isFunctionWord(lemma)
-    ? []
-    : wordnet.findSenses(lemma).map((address) => readSense(wordnet, lemma, address));
+  const senses = isFunctionWord(lemma) ? [] : readSenses(wordnet, lemma);
   for (const inflection of inflections)
     if (!senses.some(({ gloss }) => gloss.includes(`of \`${inflection.lemma}'`)))
       senses.push(createInflectionSense(wordnet, lemma, inflection));
   senses.sort((a, b) => b.weight - a.weight);
   return omitUnsuitableSenses(lemma, promoteEverydaySenses(lemma, senses));
+}
+
+/** The senses of an abbreviation that is spelled like a function word, such as "US" or "IT". */
+export function listAbbreviationSenses(wordnet: WordNet, lemma: string, query: string): EnglishSense[] {
+  if (!isFunctionWord(lemma) || !/^[A-Z]{2,}$/.test(query)) return [];
+  return readSenses(wordnet, lemma).filter(({ spelling }) => spelling === query);
 }

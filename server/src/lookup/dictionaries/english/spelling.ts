@@ -48,7 +48,8 @@ function measureSpellingCost(word: string, candidate: string): number {
   const isTransposition = [...word].sort().join('') === [...candidate].sort().join('');
   const isDoubling = word.replace(/(.)\1/g, '$1') === candidate.replace(/(.)\1/g, '$1');
   const editCost = isTransposition || isDoubling ? 0.7 : distance(word, candidate);
-  return editCost - (toSoundKey(word) === toSoundKey(candidate) ? 0.6 : word[0] === candidate[0] ? 0 : -0.5);
+  if (toSoundKey(word) === toSoundKey(candidate)) return editCost * 0.4;
+  return word[0] === candidate[0] ? editCost : editCost + 0.5;
 }
 
 async function correctWord(word: string): Promise<string[]> {
@@ -76,7 +77,9 @@ export async function suggestEnglishHeadwords(query: string): Promise<string[]> 
   const words: string[] = toEnglishKey(query).match(/[a-z][a-z']*/g) ?? [];
   const unknownWord = words.find((word) => findLemmas(wordnet, word).length === 0);
   const corrections =
-    unknownWord && words.length <= MAX_PHRASE_WORD_COUNT ? await correctWord(unknownWord) : [];
+    unknownWord && !containsProfanity(unknownWord) && words.length <= MAX_PHRASE_WORD_COUNT
+      ? await correctWord(unknownWord)
+      : [];
   const phrases = corrections
     .map((correction) => words.map((word) => (word === unknownWord ? correction : word)).join(' '))
     .filter((phrase) => matchHeadword(wordnet, phrase));

@@ -1,6 +1,12 @@
 export type WordNetPos = 'noun' | 'verb' | 'adjective' | 'adverb';
 
-const PLANT_FILE_NUMBER = '20';
+/** Some of the lexicographer files listed in lexnames(5WN). */
+const categoryByFileNumber: Record<string, Synset['category']> = {
+  '05': 'animal',
+  '13': 'food',
+  '18': 'person',
+  '20': 'plant',
+};
 const posBySymbol: Record<string, WordNetPos> = {
   n: 'noun',
   v: 'verb',
@@ -35,7 +41,7 @@ export interface Pointer extends SynsetAddress {
 export interface Synset extends SynsetAddress {
   /** An adjective that is clustered around a head adjective, which holds the antonyms. */
   isSatellite: boolean;
-  isPlant: boolean;
+  category?: 'animal' | 'food' | 'person' | 'plant';
   words: string[];
   /** The unparsed fields before the gloss. */
   header: string;
@@ -54,7 +60,7 @@ export function parseSynset({ pos, offset }: SynsetAddress, line: string): Synse
     pos,
     offset,
     isSatellite: header[12] === 's',
-    isPlant: header.slice(9, 11) === PLANT_FILE_NUMBER,
+    category: categoryByFileNumber[header.slice(9, 11)],
     words: header
       .slice(17)
       .split(' ', wordCount * 2)

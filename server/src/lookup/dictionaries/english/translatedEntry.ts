@@ -25,6 +25,6 @@ export async function translateEntry(
     ...entry,
     meanings: [...translation.meanings.slice(0, MAX_MEANING_COUNT), ...otherMeanings],
     examples: translation.examples.length > 0 ? translation.examples : entry.examples,
-    credits: [...translation.credits, ...entry.credits],
+    credits: [...new Set([...translation.credits, ...entry.credits])],
   };
 }

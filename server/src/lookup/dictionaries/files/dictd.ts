@@ -16,6 +16,10 @@ export interface DictdDatabase {
   findArticles(headword: string, limit?: number): string[];
 }
 
+export function toDictdKey(headword: string): string {
+  return toSearchKey(headword).replace(/\p{P}/gu, '');
+}
+
 function parseBase64Number(digits: string): number {
   return [...digits].reduce((value, digit) => value * 64 + BASE64_DIGITS.indexOf(digit), 0);
 }
@@ -33,7 +37,7 @@ export async function openDictd(indexPath: string): Promise<DictdDatabase> {
   return {
     findArticles: (headword, limit = MAX_ARTICLE_COUNT) =>
       index
-        .find(toSearchKey(headword).replace(/\p{P}/gu, ''), limit)
+        .find(toDictdKey(headword), limit)
         .map(([, offset = '', length = '']) =>
           readText(parseBase64Number(offset), parseBase64Number(length)),
         ),

@@ -32,6 +32,10 @@ function listCaptures(text: string, pattern: RegExp): string[] {
   return [...text.matchAll(pattern)].map(([, capture = '']) => capture);
 }
 
+export function removePlaceholders(phrase: string): string {
+  return phrase.replace(PLACEHOLDER_PATTERN, '');
+}
+
 function listTags(line: string): string[] {
   return listCaptures(line, /<([^>]*)>/g).flatMap((tags) => tags.split(', '));
 }
@@ -65,14 +69,14 @@ function formatGloss(line: string): string {
 
 /** "understand" for "understand sth., see". */
 export function getFirstEquivalent(gloss: string): string {
-  return gloss.replace(/,.*| s(?:b|th)\..*/, '').replace(PLACEHOLDER_PATTERN, '');
+  return removePlaceholders(gloss.replace(/,.*/, ''));
 }
 
 /** Parses "headword /IPA/ <tags>", followed by lines of glosses, examples and cross-references. */
 export function parseFreeDictArticle(text: string): FreeDictArticle {
   const [headLine = '', ...lines] = text.split('\n');
   const fullHeadword = headLine.replace(/ [/<].*/, '').trim();
-  const headword = fullHeadword.replace(PLACEHOLDER_PATTERN, '');
+  const headword = removePlaceholders(fullHeadword);
   const glossLines = lines.filter((line) => line.trim() && !ANNOTATION_LINE_PATTERN.test(line));
   const listLinks = (linePattern: RegExp) =>
     listCaptures(lines.find((line) => linePattern.test(line)) ?? '', /\{([^}]*)\}/g);
@@ -85,7 +89,7 @@ export function parseFreeDictArticle(text: string): FreeDictArticle {
     pos: translatePosTags([...tags, ...glossLines.flatMap(listTags)])[0] ?? '',
     glosses: listDistinct(glossLines.map(formatGloss)),
     examples: [...text.matchAll(/^ +"(.+)" +- (.+)$/gm)].map(([, src = '', tgt = '']) => ({ src, tgt })),
-    synonyms: listLinks(/^\s+Synonyms?:/).map((synonym) => synonym.replace(PLACEHOLDER_PATTERN, '')),
+    synonyms: listLinks(/^\s+Synonyms?:/).map(removePlaceholders),
     references: listLinks(/^\s+see:/),
     ...findLabels(glossLines[0] ?? ''),
     registers: findLabels(splitEquivalents(glossLines[0] ?? '')[0] ?? '').registers,

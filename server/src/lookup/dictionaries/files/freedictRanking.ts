@@ -1,7 +1,8 @@
 import { hasContext, rankByContext } from '../contextRanking';
 import { omitOffensiveSenses, sortByScore, type EntryRequest } from '../dictionary';
 import type { Lexicon } from '../types';
-import { getFirstEquivalent, type FreeDictArticle } from './freedictArticle';
+import { toDictdKey } from './dictd';
+import { getFirstEquivalent, removePlaceholders, type FreeDictArticle } from './freedictArticle';
 
 const UNKNOWN_WORD_RANK = 30_000;
 /** Articles that score this far below the best one are specialists' senses. */
@@ -14,13 +15,15 @@ function scoreArticle(
   glossLexicon: Lexicon | undefined,
 ): number {
   const { examples, references, registers, subjects, regions, glosses } = article;
+  // Conjugated forms have no part of speech, and some are spelled like their infinitive: "bekommen".
+  const isInflectedForm = article.tags.includes('pl') || !article.pos;
   const glossRank = glossLexicon?.getFrequencyRank(getFirstEquivalent(glosses[0] ?? '')) ?? UNKNOWN_WORD_RANK;
   return (
     Math.log(examples.length + 1) +
     0.5 * Math.log(references.length + 1) -
     0.5 * Math.log(glossRank + 200) -
     (registers.length + regions.length + subjects.length / 2) +
-    (article.tags.includes('pl') ? -2 * MAX_SCORE_GAP : 0) +
+    (isInflectedForm ? -2 * MAX_SCORE_GAP : 0) +
     (article.pos === request.englishSense?.pos ? 2 : 0) +
     (article.isReflexive === request.query.startsWith('sich ') ? 2 : 0)
   );
@@ -32,7 +35,8 @@ function selectHeadwordArticles(articles: FreeDictArticle[], query: string): Fre
   const headword =
     headwords.find((candidate) => candidate === query) ??
     headwords.find((candidate) => candidate.toLowerCase() === query.toLowerCase()) ??
-    headwords[0];
+    // The index also lists abbreviations, such as "IT" for Italy, which are other words.
+    headwords.find((candidate) => toDictdKey(candidate) === toDictdKey(query));
   return articles.filter((article) => article.headword === headword);
 }
 
@@ -44,7 +48,7 @@ export function rankArticles(
 ): FreeDictArticle[] {
   const getScore = (article: FreeDictArticle) => scoreArticle(article, request, glossLexicon);
   const ranked = omitOffensiveSenses(
-    selectHeadwordArticles(sortByScore(articles, getScore), request.query.normalize()),
+    selectHeadwordArticles(sortByScore(articles, getScore), removePlaceholders(request.query.normalize())),
   );
   if (hasContext(request))
     return rankByContext(ranked, request, ({ glosses, subjects, synonyms }) => ({

@@ -26,9 +26,10 @@ function findForm(forms: string[], text = ''): string | undefined {
 function scoreLine(line: EdictLine, { query, reading }: DictionaryRequest): number {
   const isUsuallyKana = line.readings.includes(query) && /^[^/]*\(uk\)/.test(line.body);
   return (
-    (findForm(line.readings, reading) ? 100 : 0) +
+    (findForm([...line.readings, ...line.spellings], reading) ? 100 : 0) +
     (isCommonWord(line) ? 10 : 0) +
     (line.spellings.includes(query) || isUsuallyKana ? 5 : 0) +
+    ([...line.spellings, ...line.readings].includes(query) ? 3 : 0) +
     Math.log(line.body.length)
   );
 }

@@ -41,6 +41,7 @@ const translateSubjects = createTagTranslator({
   geol: 'geology', finc: 'finance', econ: 'economics', bus: 'business', bot: 'botany', zool: 'zoology',
   mil: 'military', archit: 'architecture', engr: 'engineering', mahj: 'mahjong', shogi: 'shogi',
   MA: 'martial arts', hanaf: 'hanafuda', Shinto: 'Shinto', Christn: 'Christianity', geom: 'geometry',
+  vidg: 'video games', pharm: 'pharmacy', physiol: 'physiology', biochem: 'biochemistry', stat: 'statistics',
 });
 
 /** Sense numbers, dialect codes such as "ksb:", and notes on spelling and word formation. */

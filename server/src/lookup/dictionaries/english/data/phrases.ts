@@ -23,6 +23,7 @@ get over | verb | feel better after an illness or a bad experience | It took a w
 get up | verb | leave your bed after sleeping | I get up at seven. | out of bed
 give up | verb | stop trying | Don't give up; you're nearly there. | admit defeat
 give up | verb | stop doing or having something | He gave up smoking. | put an end to a state
+go back | verb | return to a place | I want to go back to Rome.
 go off | verb | explode, or suddenly make a loud noise | My alarm went off at six. | be discharged or activated
 go over | verb | check or study carefully | Let's go over the plan again. | examine so as to determine
 had better | expression | should; used to give strong advice | You had better leave now.

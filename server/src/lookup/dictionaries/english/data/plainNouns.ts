@@ -7,6 +7,8 @@ animal | noun | a living creature, such as a dog, bird or fish | The zoo has man
 appointment | noun | an arrangement to meet someone at a set time | I have a dentist's appointment. | meeting arranged in advance
 bath | noun | a wash in a large tub of water, or the tub itself | I had a hot bath. | soaking and washing
 bird | noun | an animal with feathers and wings that lays eggs | A bird sang in the tree. | warm-blooded egg-laying
+bitch | noun | a female dog | The bitch fed her puppies.
+bitch | noun | (offensive) a very rude word for a woman
 bowl | noun | a deep, round dish | Have a bowl of soup. | round vessel
 cake | noun | a sweet baked food made of flour, eggs and sugar | She baked a birthday cake. | baked goods
 cat | noun | a small furry animal that is often kept as a pet | The cat is asleep on the sofa. | feline mammal
@@ -51,6 +53,8 @@ point | noun | an idea that someone states, or the purpose of something | That's
 price | noun | the amount of money that something costs | What is the price of this coat? | amount of money needed
 queen | noun | a woman who rules a country, or the wife of a king | The queen opened the hospital. | female sovereign
 respect | noun | admiration or polite regard for someone | I have great respect for her. | attitude of admiration
+screw | noun | a metal pin with a spiral ridge that is turned to fasten things | Tighten the screw. | fastener with a tapered
+screw | verb | fasten by turning | Screw the lid on. | tighten or fasten
 sheep | noun | a farm animal kept for its wool and meat | Sheep were grazing on the hill. | woolly
 story | noun | a description of real or imagined events | Tell me a story. | tells the particulars
 thing | noun | an object, action or idea that is not named | What is that thing on the shelf? | entity that is not named

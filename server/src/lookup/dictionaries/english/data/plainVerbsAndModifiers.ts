@@ -50,6 +50,8 @@ deep | adjective | going a long way down | The lake is very deep. | great spatia
 delicious | adjective | tasting very good | This soup is delicious. | sense of taste
 fantastic | adjective | extremely good | We had a fantastic time. | extraordinarily good
 free | adjective | costing nothing | Entry is free. | costing nothing
+gay | adjective | attracted to people of the same sex | A gay couple lives next door.
+gay | adjective | (old-fashioned) cheerful and bright | The streets were gay with flags.
 great | adjective | very good | That's a great idea. | very good
 green | adjective | of the color of grass | The leaves are green. | between blue and yellow
 hardly | adverb | almost not | I can hardly see. | almost not
