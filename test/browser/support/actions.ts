@@ -87,10 +87,3 @@ export async function answerCard(page: Page, grade: 'Again' | 'Hard' | 'Good' | 
   await clickButton(page, 'Show answer');
   await clickButton(page, new RegExp(`^${grade} `));
 }
-
-/** Starts on any tab and ends on Home. */
-export async function signIn(page: Page) {
-  await openTab(page, 'Settings');
-  await clickButton(page, 'Sign in with Google');
-  await expect(page.getByRole('heading', { name: 'Home' })).toBeVisible();
-}

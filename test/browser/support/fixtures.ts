@@ -1,7 +1,9 @@
-import { test as base, expect } from '@playwright/test';
+import { test as base, expect, type Page } from '@playwright/test';
 import { startAppServer } from './appServer';
 
 interface TestFixtures {
+  /** A page of another browser profile, standing for a second device. */
+  secondPage: Page;
   /** Starts a server of the test's own, for a model or an account that no other test shares. Returns its origin. */
   startServer: (environment?: Record<string, string>) => Promise<string>;
 }
@@ -26,6 +28,12 @@ export const test = base.extend<TestFixtures, { sharedOrigin: string }>({
       return server.origin;
     });
     for (const stopServer of stopFunctions) await stopServer();
+  },
+
+  async secondPage({ browser }, use) {
+    const context = await browser.newContext();
+    await use(await context.newPage());
+    await context.close();
   },
 
   async page({ page }, use) {

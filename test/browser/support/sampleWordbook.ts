@@ -1,11 +1,16 @@
+import { readFile } from 'node:fs/promises';
+import { restoreBackup } from '@flashcard/core/collection/backup/restoreBackup';
 import type { CardInput } from '@flashcard/core/collection/cards';
 import { updateSettings } from '@flashcard/core/collection/settings';
+import { selectEntities } from '@flashcard/core/collection/storage/rowStore';
 import { setCardsTagged } from '@flashcard/core/collection/tags';
 import { updateWordbook } from '@flashcard/core/collection/wordbooks';
+import { createMemoryFile } from '@flashcard/core/formats/sourceFile';
 import type { Settings } from '@flashcard/core/model/settings';
 import type { WordbookFields } from '@flashcard/core/model/wordbook';
 import type { Page } from '@playwright/test';
 import { addTestCard, addTestWordbook, openTestCollection } from '../../support/collection';
+import { clickButton } from './actions';
 import { seedApp } from './seed';
 
 type SampleCard = Omit<CardInput, 'wordbookId'> & { tags?: string[] };
@@ -50,4 +55,14 @@ export async function seedWordbook(
     await updateSettings(transaction, settings);
   });
   await seedApp(page, collection, origin);
+}
+
+/** Reloads the app and reads its cards out through a backup. */
+export async function readStoredCards(page: Page) {
+  await page.goto('/export');
+  const [download] = await Promise.all([page.waitForEvent('download'), clickButton(page, /^Save a backup/)]);
+  const file = createMemoryFile('backup.zip', await readFile(await download.path()));
+  const collection = await openTestCollection();
+  await collection.write((transaction) => restoreBackup(transaction, file));
+  return collection.read((reader) => selectEntities(reader, 'card', 'WHERE deleted_at IS NULL'));
 }
