@@ -27,7 +27,11 @@ export function createInjectTransport(server: FastifyInstance, subject: string):
 export type SyncDevice = Awaited<ReturnType<typeof openSyncDevice>>;
 
 /** A collection signed in as `subject`. Its clock is the server's plus `clock.skewMs`. */
-export async function openSyncDevice(syncServer: SyncServer, subject: string, seed: number) {
+export async function openSyncDevice(
+  syncServer: Pick<SyncServer, 'server' | 'clock'>,
+  subject: string,
+  seed: number,
+) {
   const clock = {
     skewMs: 0,
     zone: syncServer.clock.zone,
