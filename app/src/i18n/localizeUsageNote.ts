@@ -1,7 +1,15 @@
 import type { LookupResult } from '@flashcard/core/model/lookup';
 import type { i18n as I18n } from 'i18next';
 
-const listedFacts = ['registers', 'subjects', 'regions', 'patterns', 'variants'] as const;
+const listedFacts = [
+  'registers',
+  'subjects',
+  'regions',
+  'patterns',
+  'commonerWords',
+  'wordFamily',
+  'variants',
+] as const;
 
 /** The server words a dictionary's usage note in English. This rewords it in the interface language. */
 export function localizeUsageNote<Result extends Pick<LookupResult, 'nuance' | 'usageFacts' | 'origins'>>(

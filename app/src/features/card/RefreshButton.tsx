@@ -25,7 +25,7 @@ function fillEmptyFields(
 ): boolean {
   const values = getValues();
   const currentText = toCardText(values);
-  const filled = pickLookedUpFields(lookedUp, values.sources, (field) => currentText[field].length === 0);
+  const filled = pickLookedUpFields(lookedUp, values, (field) => currentText[field].length === 0);
   if (!filled) return false;
   const formText = toFormText(lookedUp);
   for (const field of cardTextFields.filter((name) => name in filled)) {

@@ -46,6 +46,13 @@ test('a refresh fills only empty fields and credits only those', async () => {
   expect(card.sources.origins).toEqual({ nuance: 'model' });
 });
 
+test('an inflected term does not get the pronunciation of its lemma', async () => {
+  cardId = await addTestCard(collection, { wordbookId, term: 'ephemerals' });
+  await collection.write((transaction) => queueCardRefresh(transaction, [cardId]));
+
+  expect(await completeNextCard()).toMatchObject({ meaning: 'from the model', phonetic: '' });
+});
+
 test('replaceUnedited replaces the text that a card was created with', async () => {
   await queueCard('replaceUnedited');
 

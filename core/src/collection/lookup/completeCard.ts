@@ -1,6 +1,7 @@
 import { cardTextFields, type CardFields, type CardText, type Sources } from '../../model/card';
 import { toLookedUpCard, type LookedUpCard } from '../../model/cardFromLookup';
 import type { LookupResult } from '../../model/lookup';
+import { toTermKey } from '../../model/text';
 import { isDeleted } from '../../sync/merge';
 import type { Row } from '../../sync/row';
 import { getRowsById } from '../storage/rowStore';
@@ -12,11 +13,13 @@ type TextField = keyof CardText;
 /** The values of `lookedUp` for the fields that `canWrite` allows, with `sources` extended to match. */
 export function pickLookedUpFields(
   lookedUp: LookedUpCard,
-  sources: Sources | null,
+  { term = '', sources }: Partial<Pick<CardFields, 'term' | 'sources'>>,
   canWrite: (field: TextField) => boolean,
 ): (Partial<CardText> & { sources: Sources }) | null {
+  // A lookup of "ran" returns the entry of "run", whose pronunciation is not the card's.
+  const skippedFields = toTermKey(term) === toTermKey(lookedUp.term) ? ['term'] : ['term', 'phonetic'];
   const fields = cardTextFields.filter(
-    (field) => field !== 'term' && lookedUp[field].length > 0 && canWrite(field),
+    (field) => !skippedFields.includes(field) && lookedUp[field].length > 0 && canWrite(field),
   );
   if (fields.length === 0) return null;
   const newOrigins = Object.entries(lookedUp.sources.origins).filter(([field]) =>
@@ -52,7 +55,7 @@ export async function completeCard(
   if (!row || isDeleted(row) || result.meanings.length === 0) return;
   const fields: Partial<CardFields> | null = pickLookedUpFields(
     toLookedUpCard(result, completion.request),
-    row.fields.sources ?? null,
+    row.fields,
     (field) => canWriteField(row, completion, field),
   );
   if (fields) await transaction.update('card', [{ id: row.id, fields }]);
