@@ -31,6 +31,7 @@ function joinLines(items: readonly string[]): string {
 }
 
 function splitLines(cell: string): string[] {
+  if (!/[\n\u2028]/.test(cell)) return [cell];
   return cell.split('\n').map((line) => line.replaceAll(INNER_LINE_BREAK, '\n'));
 }
 

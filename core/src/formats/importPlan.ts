@@ -30,10 +30,11 @@ export function countPlanRows(plan: ImportPlan): number {
 export function listDeckNames(plan: ImportPlan): string[] {
   const tables = getIncludedTables(plan).map(({ table }) => table);
   if (plan.source.format === 'xlsx') return tables.map((table) => table.name);
-  const names = tables.flatMap((table) =>
-    table.rows.map((row) => row.deck ?? row.ankiCards?.[0]?.deck ?? ''),
-  );
-  return [...new Set(names)].filter(Boolean);
+  const names = new Set<string>();
+  for (const { rows } of tables) {
+    for (const row of rows) names.add(row.deck ?? row.ankiCards?.[0]?.deck ?? '');
+  }
+  return [...names].filter(Boolean);
 }
 
 /** A sheet of instructions or samples has fewer distinct rows than the word list. */

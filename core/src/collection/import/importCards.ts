@@ -11,7 +11,8 @@ import { insertDrafts } from './insertDrafts';
 import { matchDrafts } from './matchDrafts';
 import { updateFromDrafts } from './updateFromDrafts';
 
-const DRAFTS_PER_BATCH = 1000;
+/** Small enough that a batch's rows are collected as short-lived garbage. */
+const DRAFTS_PER_BATCH = 200;
 
 /** What happens to a row whose card was saved before this import. */
 export type DuplicatePolicy = 'skip' | 'update';

@@ -4,6 +4,9 @@ import { limits } from '../../model/limits';
 import { collapseWhitespace, removeUnstorableCharacters, truncateText } from '../../model/text';
 import type { ReportReason } from './importReport';
 
+/** Shared by all drafts, to save memory. */
+const NO_WORDS: string[] = [];
+
 export type NoticeListener = (reason: ReportReason) => void;
 
 export function cleanText(text = ''): string {
@@ -35,8 +38,10 @@ export function normalizeText(input: Partial<CardText>, onNotice: NoticeListener
     if (isOversized) oversizedItems.push(...parts);
     return !isOversized && parts.some(Boolean);
   }
-  const cleanWords = (words: string[] = []) =>
-    words.map((word) => cleanText(word)).filter((word) => acceptItem(limits.termLength, word));
+  const cleanWords = (words = NO_WORDS) =>
+    words.length === 0
+      ? NO_WORDS
+      : words.map((word) => cleanText(word)).filter((word) => acceptItem(limits.termLength, word));
 
   const text: CardText = {
     term: cleanText(input.term),

@@ -74,8 +74,8 @@ export const columnEncoders: Record<RowKind, ColumnEncoder[]> = {
     },
   ]),
   cardTag: createEncoders('cardTag', [
-    { name: 'card_id', encode: (row) => row.id.split(':')[0] },
-    { name: 'tag_id', encode: (row) => row.id.split(':')[1] },
+    { name: 'card_id', encode: (row) => row.id.slice(0, row.id.indexOf(':')) },
+    { name: 'tag_id', encode: (row) => row.id.slice(row.id.indexOf(':') + 1) },
   ]),
   reviewLog: createEncoders('reviewLog', []),
 };

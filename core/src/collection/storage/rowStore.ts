@@ -65,14 +65,14 @@ const JSON_ROWS = '(SELECT value FROM json_each(?1) LIMIT -1 OFFSET 0)';
  */
 function encodeRows(rows: StoredRow[], columns: ColumnEncoder[]): EncodedRows {
   const sharedValues: unknown[] = [];
-  const varyingColumns: unknown[][] = [];
+  const varyingColumns: ColumnEncoder[] = [];
   const expressions = columns.map((column) => {
-    const values = rows.map(column.encode);
-    return values.every((value) => value === values[0])
-      ? `?2 ->> '$[${sharedValues.push(values[0]) - 1}]'`
-      : `value ->> '$[${varyingColumns.push(values) - 1}]'`;
+    const firstValue = rows[0] && column.encode(rows[0]);
+    return rows.every((row) => column.encode(row) === firstValue)
+      ? `?2 ->> '$[${sharedValues.push(firstValue) - 1}]'`
+      : `value ->> '$[${varyingColumns.push(column) - 1}]'`;
   });
-  const records = JSON.stringify(rows.map((_, index) => varyingColumns.map((values) => values[index])));
+  const records = JSON.stringify(rows.map((row) => varyingColumns.map((column) => column.encode(row))));
   return {
     expressions,
     parameters: sharedValues.length > 0 ? [records, JSON.stringify(sharedValues)] : [records],

@@ -47,7 +47,7 @@ function getQueueColumns({ state, step, dueAt, dueDay }: Schedule, position: num
 
 /** The card shares `id` with its note. `today` is the study day of day number 0. */
 export function createCardRecord(id: number, card: ExportedCard, position: number, today: number): SqlRecord {
-  const { state, intervalDays, ease, reps, lapses, stability, difficulty } = card.schedule;
+  const { state, intervalDays, ease, reps, lapses, stability, difficulty, lastReviewedAt } = card.schedule;
   const { queue, due, left } = getQueueColumns(card.schedule, position, today);
   return {
     id,
@@ -62,7 +62,10 @@ export function createCardRecord(id: number, card: ExportedCard, position: numbe
     reps,
     lapses,
     left,
-    data: stability === null ? '' : JSON.stringify({ s: stability, d: difficulty }),
+    data:
+      stability === null
+        ? ''
+        : JSON.stringify({ s: stability, d: difficulty, lrt: lastReviewedAt && toSeconds(lastReviewedAt) }),
   };
 }
 

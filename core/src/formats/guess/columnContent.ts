@@ -8,7 +8,7 @@ const MIN_MATCH_SHARE = 0.8;
 const MIN_CATEGORY_VALUE_COUNT = 4;
 
 const NUMBER_OR_DATE = /^[^\p{L}]*\d([^\p{L}]|[年月日TZ])*$/u;
-const IDENTIFIER = /^(\p{L}{1,12}[-_ #.]?\d[\d._-]*|(?=.*\d)[0-9a-f-]{8,})$/iu;
+const IDENTIFIER = /^((\p{L}{1,2}|\p{L}{1,12}[-_#.])\d[\d._-]*|(?=.*\d)[0-9a-f-]{8,})$/iu;
 /** Anki's base 91: ten characters with a digit, symbol or capital between two others. */
 const ANKI_GUID = /^(?=.+[\dA-Z#$%&*+<=>@^`{|}~].)(?=.*[a-z])[!-~]{9,10}$/;
 const REFERENCE = /^(https?:\/\/\S+|.+\.(mp3|wav|ogg|m4a|jpe?g|png|gif|svg|webp)|true|false)$/i;

@@ -5,6 +5,7 @@ import {
   isReadingOf,
   isVariantOf,
   type ColumnContent,
+  type ContentKind,
 } from './columnContent';
 import type { ColumnName } from './columnNames';
 import { isOwnName } from './languageNames';
@@ -15,6 +16,19 @@ const MIN_FILL_SHARE = 0.5;
 const SPARSE_FILL_SHARE = 0.2;
 /** A longer column of numbers holds frequencies rather than the meanings of numerals. */
 const MAX_NUMERAL_COUNT = 100;
+
+// A column's score is the sum of the evidence from its name and from its content. The weights let an exact
+// name (8) outweigh any content but none, and let content alone decide among unnamed columns.
+const KIND_SCORES: Record<ContentKind, number> = {
+  text: 0,
+  category: -5,
+  language: -5,
+  pos: -5,
+  ipa: -5,
+  identifier: -6,
+  number: -7,
+  empty: -12,
+};
 
 export interface Column extends ColumnContent, ColumnName {
   index: number;
@@ -34,9 +48,7 @@ function scoreName(column: Column, role: 'term' | 'meaning'): number {
 }
 
 function scoreContent({ kind, fillShare }: Column): number {
-  if (kind === 'empty') return -12;
-  const kindScore = kind === 'text' ? 0 : kind === 'number' || kind === 'identifier' ? -7 : -5;
-  return kindScore + (fillShare < MIN_FILL_SHARE ? -4 : 0) + (fillShare < SPARSE_FILL_SHARE ? -2 : 0);
+  return KIND_SCORES[kind] + (fillShare < SPARSE_FILL_SHARE ? -6 : fillShare < MIN_FILL_SHARE ? -4 : 0);
 }
 
 /** The meaning is in the learner's language, or else in the one in which the author wrote the header. */

@@ -18,17 +18,16 @@ function countContrastingCells(cells: string[], body: SourceRow[]): number {
   }).length;
 }
 
+/** A cell like those below it is data: "word 1" above "word 2", or "English" above "German". */
+function isSameKindOfValue(cell: string, value: string): boolean {
+  return cell.replace(/\d+/g, '0') === value.replace(/\d+/g, '0') || [cell, value].every(isLanguageName);
+}
+
 function isHeaderRow({ cells }: SourceRow, body: SourceRow[]): boolean {
   const labels = cells.map((cell) => cell.trim()).filter(Boolean);
   if (getShare(labels, (label) => isNumeric(label) || label.length > MAX_NAME_LENGTH) > 0.25) return false;
-  // A value that recurs in its column, such as "English" in Google Translate's list, is data.
   const isRepeated = (cell: string, index: number) =>
-    cell.trim() !== '' &&
-    getShare(
-      body,
-      ({ cells: { [index]: value = '' } }) =>
-        value === cell || (isLanguageName(cell) && isLanguageName(value)),
-    ) > 0.5;
+    cell.trim() !== '' && getShare(body, (row) => isSameKindOfValue(cell, row.cells[index] ?? '')) > 0.5;
   if (cells.some(isRepeated)) return false;
 
   const names = labels.map(parseColumnName);

@@ -19,6 +19,8 @@ describe('header and title', () => {
     ['Kap,Vokabel,Sinn\n1,sol,Sonne\n2,mar,Meer', 0, true],
     ['My list,,\nMade in May,,\n\nNo.,Word,Meaning\n1,sol,sun', 2, true],
     ['My list\n\nsol,sun\nmar,sea', 1, false],
+    ['word,meaning\nword1,meaning1\nword2,meaning2', 0, true],
+    ['word1,meaning1\nword2,meaning2', 0, false],
     ['word,Wort\nhouse,Haus', 0, false],
     ['back,dos\nhand,main', 0, false],
     ['English,英語\ncat,猫', 0, false],
