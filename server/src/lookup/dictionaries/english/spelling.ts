@@ -1,13 +1,14 @@
 import { groupBy } from '@flashcard/core/model/arrays';
 import { distance } from 'fastest-levenshtein';
 import { listDistinct, sortByScore } from '../dictionary';
-import { createLazyLoader, visitInBatches } from '../loading';
+import { createLazyLoader } from '../loading';
 import { loadEnglishData } from './englishData';
 import { findLemmas, matchHeadword, toEnglishKey } from './headwords';
 import { containsProfanity } from './profanity';
 import { isFunctionWord } from './supplement';
 
 const MAX_PHRASE_WORD_COUNT = 4;
+const MIN_SUGGESTION_LENGTH = 3;
 /** Candidates that score this far below the best one are noise. */
 const MAX_SCORE_GAP = 1;
 
@@ -18,20 +19,36 @@ function createLetterMask(word: string): number {
   return mask;
 }
 
-function countBits(mask: number): number {
-  let bitCount = 0;
-  for (let rest = mask; rest !== 0; rest &= rest - 1) bitCount++;
-  return bitCount;
+/** Whether two letter sets differ in at most three letters. `bits & (bits - 1)` clears one bit. */
+function hasSimilarLetters(mask: number, otherMask: number): boolean {
+  let bits = mask ^ otherMask;
+  for (let count = 0; count < 3; count++) bits &= bits - 1;
+  return bits === 0;
 }
 
 const loadFormsByLength = createLazyLoader(async () => {
   const { formCounts, scowlSizes } = (await loadEnglishData()).frequencies;
-  const forms: { form: string; letterMask: number }[] = [];
-  const addForm = (form: string) => forms.push({ form, letterMask: createLetterMask(form) });
-  await visitInBatches(formCounts.keys(), addForm);
-  await visitInBatches(scowlSizes.keys(), (form) => formCounts.has(form) || addForm(form));
-  return groupBy(forms, ({ form }) => form.length);
+  const groups = groupBy(new Set([...formCounts.keys(), ...scowlSizes.keys()]), ({ length }) => length);
+  return new Map(
+    [...groups].map(([length, forms]) => [length, { forms, letterMasks: forms.map(createLetterMask) }]),
+  );
 });
+
+/** Comparing letter sets first spares nearly all of the distance computations. */
+async function findSimilarForms(word: string): Promise<string[]> {
+  const formsByLength = await loadFormsByLength();
+  const maxDistance = word.length < 9 ? 2 : 3;
+  const wordMask = createLetterMask(word);
+  const similarForms: string[] = [];
+  for (let length = Math.max(word.length - 2, MIN_SUGGESTION_LENGTH); length <= word.length + 2; length++) {
+    const { forms = [], letterMasks = [] } = formsByLength.get(length) ?? {};
+    for (let index = 0; index < letterMasks.length; index++) {
+      const form = hasSimilarLetters(wordMask, letterMasks[index] ?? 0) && forms[index];
+      if (form && distance(word, form) <= maxDistance) similarForms.push(form);
+    }
+  }
+  return similarForms;
+}
 
 /** Equal for words that differ only in vowels, doubled letters or letters that sound alike. */
 function toSoundKey(word: string): string {
@@ -54,18 +71,12 @@ function measureSpellingCost(word: string, candidate: string): number {
 
 async function correctWord(word: string): Promise<string[]> {
   const { wordnet, frequencies } = await loadEnglishData();
-  const formsByLength = await loadFormsByLength();
-  const maxDistance = word.length < 9 ? 2 : 3;
-  const wordMask = createLetterMask(word);
-  const candidates: { form: string; score: number }[] = [];
-  for (let length = word.length - 2; length <= word.length + 2; length++)
-    for (const { form, letterMask } of formsByLength.get(length) ?? []) {
-      // Comparing the letter sets first spares nearly all of the distance computations.
-      if (countBits(wordMask ^ letterMask) > 3 || distance(word, form) > maxDistance) continue;
-      if (form.length < 3 || findLemmas(wordnet, form).length === 0 || containsProfanity(form)) continue;
-      const commonness = Math.log10(frequencies.formCounts.get(form) ?? 1) / 4;
-      candidates.push({ form, score: commonness - measureSpellingCost(word, form) });
-    }
+  const candidates = (await findSimilarForms(word))
+    .filter((form) => findLemmas(wordnet, form).length > 0 && !containsProfanity(form))
+    .map((form) => ({
+      form,
+      score: Math.log10(frequencies.formCounts.get(form) ?? 1) / 4 - measureSpellingCost(word, form),
+    }));
   const ranked = sortByScore(candidates, ({ score }) => score);
   const minScore = (ranked[0]?.score ?? 0) - MAX_SCORE_GAP;
   return ranked.filter(({ score }) => score >= minScore).map(({ form }) => form);
