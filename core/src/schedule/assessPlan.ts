@@ -6,7 +6,7 @@ import { forecastPlan, type Forecast, type ForecastInputs } from './forecast';
 import { getStudyDay } from './studyDay';
 
 export const MAX_PLAN_DAYS = 730;
-export const PLAN_MINUTES_STEP = 5;
+const PLAN_MINUTES_STEP = 5;
 /** A plan suffices if it covers every card and the expected recall reaches this. */
 const SUFFICIENT_RECALL = 0.8;
 /** A smaller gain in expected recall does not justify asking to exceed the daily limits. */
@@ -15,8 +15,14 @@ const MIN_EXEMPTION_GAIN = 0.01;
 export type Shortfall =
   /** The time suffices, but the daily limits do not. */
   | { cause: 'limits' }
-  /** Either value alone would suffice. It is null if even its maximum would not. */
-  | { cause: 'time'; minutesPerDay: number | null; examDay: number | null };
+  | {
+      cause: 'time';
+      /** Either of these two would suffice. Each is null if even its maximum would not. */
+      minutesPerDay: number | null;
+      examDay: number | null;
+      /** Whether one of them suffices only together with an exemption from the daily limits. */
+      needsExemption: boolean;
+    };
 
 export interface PlanAssessment extends Forecast {
   /** The largest daily counts without the limits. Null unless the limits hold the plan back. */
@@ -70,7 +76,11 @@ async function findTimeShortfall(
   const examDay = await findSmallestPassing(plan.examDay, today + MAX_PLAN_DAYS, (day) =>
     isSufficientWith({ examDay: day }),
   );
-  return { cause: 'time', minutesPerDay: stepCount && stepCount * PLAN_MINUTES_STEP, examDay };
+  const minutesPerDay = stepCount === null ? null : stepCount * PLAN_MINUTES_STEP;
+  const needsExemption =
+    (minutesPerDay !== null && !isSufficient(await forecastWith({ minutesPerDay }))) ||
+    (examDay !== null && !isSufficient(await forecastWith({ examDay })));
+  return { cause: 'time', minutesPerDay, examDay, needsExemption };
 }
 
 /** The forecast of `plan`, and what would make it suffice if it does not. */

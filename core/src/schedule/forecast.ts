@@ -16,7 +16,7 @@ const MAX_STEP_COUNT = 45;
 const HARD_PASS_FRACTION = 0.2;
 const EASY_PASS_FRACTION = 0.15;
 /** Half the width of the range, in log-odds. It allows for a memory that differs from the model's. */
-const RANGE_LOG_ODDS = 1;
+const RANGE_LOG_ODDS = 1.3;
 
 export interface ForecastInputs extends SchedulingContext {
   newCardCount: number;

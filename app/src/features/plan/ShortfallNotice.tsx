@@ -20,10 +20,11 @@ export function ShortfallNotice({
 
   function listRemedies(shortfall: Shortfall): string[] {
     if (shortfall.cause === 'limits') return [t('plan.enoughWithoutLimits')];
-    const { minutesPerDay, examDay } = shortfall;
+    const { minutesPerDay, examDay, needsExemption } = shortfall;
     const remedies: string[] = [];
     if (minutesPerDay !== null) remedies.push(t('plan.enoughMinutes', { count: minutesPerDay }));
     if (examDay !== null) remedies.push(t('plan.enoughByDate', { date: formatStudyDay(examDay) }));
+    if (needsExemption) remedies.push(t('plan.alsoPastLimits'));
     return remedies.length > 0 ? remedies : [t('plan.fewerWords')];
   }
 

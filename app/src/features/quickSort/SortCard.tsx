@@ -1,30 +1,27 @@
-import type { Card } from '@flashcard/core/model/card';
+import { getCardLanguages, type Card } from '@flashcard/core/model/card';
 import type { Wordbook } from '@flashcard/core/model/wordbook';
 import Eye from 'lucide-react-native/icons/eye';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { Button } from '../../ui/Button';
 import { Divider, Panel } from '../../ui/Panel';
 import { Text } from '../../ui/Text';
 import { spacing } from '../../ui/theme';
 import { useAnnouncement } from '../../ui/useAnnouncement';
-import { useIsCompact } from '../../ui/useIsCompact';
-
-const MAX_DISPLAY_TERM_LENGTH = 14;
+import { Term } from '../study/Term';
 
 export function SortCard({ card, wordbook }: { card: Card; wordbook: Wordbook }) {
   const { t } = useTranslation();
-  const isCompact = useIsCompact();
   const [revealedId, setRevealedId] = useState<string | null>(null);
-  const sourceLang = card.sourceLang ?? wordbook.sourceLang;
-  const termVariant = isCompact || card.term.length > MAX_DISPLAY_TERM_LENGTH ? 'large' : 'display';
+  const { sourceLang, targetLang } = getCardLanguages(card, wordbook);
+  const utterance = { text: card.term, phonetic: card.phonetic, lang: sourceLang };
   useAnnouncement(card.term);
   return (
     <Panel style={styles.panel}>
-      <Text aria-live="polite" variant={termVariant} isBold align="center" lang={sourceLang}>
-        {card.term}
-      </Text>
+      <View aria-live="polite">
+        <Term prompt={{ card, sourceLang, utterance }} />
+      </View>
       {revealedId === card.id ? (
         <>
           {!!card.phonetic && (
@@ -33,7 +30,7 @@ export function SortCard({ card, wordbook }: { card: Card; wordbook: Wordbook })
             </Text>
           )}
           <Divider />
-          <Text variant="large" align="center" lang={card.targetLang ?? wordbook.targetLang}>
+          <Text variant="large" align="center" lang={targetLang}>
             {card.meaning}
           </Text>
         </>
