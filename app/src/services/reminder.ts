@@ -3,14 +3,14 @@ export interface TimeOfDay {
   minute: number;
 }
 
-export interface ReminderText {
+interface ReminderText {
   title: string;
   body: string;
   /** The name under which Android's settings list the reminder. */
   channelName: string;
 }
 
-export interface ReminderStatus {
+interface ReminderStatus {
   /** `time` and `title` are null when no reminder is scheduled. */
   time: TimeOfDay | null;
   title: string | null;

@@ -11,12 +11,12 @@ export interface DiffPart {
   isDifferent: boolean;
 }
 
-export interface Mark {
+interface Mark {
   verdict: 'correct' | 'wrong';
   suggestedGrade: Grade;
 }
 
-export interface NearMiss {
+interface NearMiss {
   verdict: 'nearMiss';
   suggestedGrade: Grade;
   typed: DiffPart[];

@@ -10,7 +10,7 @@ import type { Question } from '../../practice/question';
 import type { Reader } from '../storage/database';
 import { listChoiceCandidates } from './choiceCandidates';
 
-export interface QuestionOptions {
+interface QuestionOptions {
   practiceMode: PracticeMode;
   /** The language of the card's term, or `auto`. */
   language: string;

@@ -2,7 +2,7 @@ import { AGAIN } from '../../model/schedule';
 import { getStudyDay, type Moment } from '../../schedule/studyDay';
 import type { CardWithHistory } from './historyPages';
 
-export interface AnswerCounts {
+interface AnswerCounts {
   answerCount: number;
   /** Answers graded Hard, Good or Easy. */
   correctCount: number;

@@ -8,12 +8,7 @@ const REVIEWS_PER_PAGE = 2000;
 /** Sorts after every UUID. */
 export const END_ID = 'g';
 
-export type ReviewTuple = [
-  reviewedAt: number,
-  grade: Review['grade'],
-  stability: number | null,
-  isTriage: 0 | 1,
-];
+type ReviewTuple = [reviewedAt: number, grade: Review['grade'], stability: number | null, isTriage: 0 | 1];
 
 export interface CardWithHistory extends Pick<
   Schedule,

@@ -39,7 +39,7 @@ const irregularPluralRules: [RegExp, string][] = [
   [/(?<=.{3})a$/, 'ae'],
 ];
 
-function getSuffixedFormsWithS(word: string): string[] {
+function appendSuffixS(word: string): string[] {
   if (/[^aeiou]y$/.test(word)) return [`${word.slice(0, -1)}ies`];
   if (word.endsWith('z')) return [`${word}es`, `${word}zes`];
   if (/(s|x|sh)$/.test(word)) return [`${word}es`];
@@ -72,7 +72,7 @@ export function getEnglishForms(word: string, wordClasses: WordClass[]): string[
   return [
     ...irregularForms,
     ...irregularPluralRules.map(([ending, replacement]) => word.replace(ending, replacement)),
-    ...getSuffixedFormsWithS(word),
+    ...appendSuffixS(word),
     ...suffixes.flatMap((suffix) => appendVowelSuffix(word, suffix)),
   ];
 }

@@ -1,7 +1,7 @@
 import type { WordClass } from '../wordClass';
 
 /** Each text is a space-separated list, in which `-` is the empty ending. */
-export type Paradigm = [headwordEndings: string, inflectedEndings: string, wordClass?: WordClass];
+type Paradigm = [headwordEndings: string, inflectedEndings: string, wordClass?: WordClass];
 
 const danoNorwegian: Paradigm[] = [
   ['-', 'e en et er ene erne ens ets s t a ere est este'],

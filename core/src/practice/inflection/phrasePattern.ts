@@ -12,7 +12,7 @@ export interface Token extends Span {
   key: string;
 }
 
-export interface WordPattern {
+interface WordPattern {
   forms: string[];
   /** How many other words may come between the previous word of the phrase and this one. */
   maxWordsBefore: number;
