@@ -73,7 +73,7 @@ async function listCardCommands({ transaction, random, uniqueText }: CommandCont
 
 /** The product's commands that apply to this device now, each bound to randomly chosen rows. */
 export async function listCommands(context: CommandContext): Promise<Action[]> {
-  const { transaction, random, lastOperations } = context;
+  const { transaction, random, uniqueText, lastOperations } = context;
   const wordbookIds = (await listWordbooks(transaction)).map(({ id }) => id);
   const tagIds = (await listTags(transaction)).map(({ id }) => id);
   const cardId = pickOptional(random, await listCardIds(transaction, { wordbookId: null }));
@@ -98,6 +98,14 @@ export async function listCommands(context: CommandContext): Promise<Action[]> {
     trashItem && defineAction(`restore ${trashItem.id}`, 2, () => restoreTrashItem(transaction, trashItem)),
     ...(card ? await listCardCommands(context, card) : []),
   ];
+  if (trashItem?.kind === 'card') {
+    // The editor can still be open on a card when sync deletes it.
+    commands.push(
+      defineAction(`edit deleted card ${trashItem.id}`, 1, () =>
+        updateCard(transaction, trashItem.id, { notes: uniqueText }),
+      ),
+    );
+  }
   if (wordbookId) {
     commands.push(
       defineAction(`add card to ${wordbookId}`, 6, () => addCard(transaction, { wordbookId, term })),

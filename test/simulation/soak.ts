@@ -5,7 +5,7 @@ import { storeKinds } from '../support/server';
 import { openSyncServer } from '../support/syncServer';
 import { runSimulation } from './runSimulation';
 
-const PROGRESS_INTERVAL_RUNS = 500;
+const PROGRESS_INTERVAL_RUNS = 100;
 
 const optionsSchema = z.object({
   runs: z.coerce.number().int().positive().default(1000),

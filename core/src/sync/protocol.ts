@@ -2,7 +2,7 @@ import type { RowKind } from './row';
 import type { WireRows } from './wireRow';
 
 /** Limits of one push or one pulled page. */
-export const MAX_BATCH_ROWS = 1000;
+export const MAX_BATCH_ROWS = 2000;
 /** In UTF-16 code units of the rows' JSON. The row that reaches the limit is the last of its batch. */
 export const MAX_BATCH_LENGTH = 400_000;
 

@@ -1,3 +1,4 @@
+import { constants as zlibConstants } from 'node:zlib';
 import {
   initialPosition,
   MAX_BATCH_ROWS,
@@ -14,6 +15,12 @@ import { validateRows } from './validateRows';
 
 /** Holds `MAX_BATCH_LENGTH` code units of three bytes each, followed by the largest valid row. */
 const PUSH_BODY_LIMIT_BYTES = 2 * 1024 * 1024;
+
+// The fastest levels make a page about a tenth larger than the defaults do, in a fraction of the time.
+const pageCompression = {
+  brotliOptions: { params: { [zlibConstants.BROTLI_PARAM_QUALITY]: 1 } },
+  zlibOptions: { level: zlibConstants.Z_BEST_SPEED },
+};
 
 const positionSchema = z.object({
   since: z.coerce.number().int().min(0).default(initialPosition.since),
@@ -59,7 +66,7 @@ export async function syncRoutes(server: FastifyInstance, { store, getTime }: Sy
     return { ...cursor, rejected, serverTime: getTime() };
   });
 
-  server.get('/sync/pull', async (request): Promise<PullResponse> => {
+  server.get('/sync/pull', { compress: pageCompression }, async (request): Promise<PullResponse> => {
     const page = await store.pullRows(request.caller.id, pullRequestSchema.parse(request.query));
     if (!page) throw createUnknownMarkError();
     return { ...page, serverTime: getTime() };

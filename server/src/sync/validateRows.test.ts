@@ -66,7 +66,7 @@ describe.each(storeKinds)('on the %s store', (storeKind) => {
     await expect(pushWireRows(rows)).rejects.toThrow('HTTP 400');
   });
 
-  test.each(['since=-1', 'since=yesterday', 'since=1e30', 'limit=0', 'limit=1001', 'mark=%00'])(
+  test.each(['since=-1', 'since=yesterday', 'since=1e30', 'limit=0', 'limit=2001', 'mark=%00'])(
     'a pull with %s gets 400',
     async (query) => {
       expect((await client.transport(`/sync/pull?${query}`)).statusCode).toBe(400);

@@ -1,7 +1,9 @@
 import { afterEach, beforeEach, describe, expect, test, vi } from 'vitest';
 import { addTestWordbook, openTestCollection } from '../../../../test/support/collection';
+import { createCardRow } from '../../../../test/support/syncRows';
 import { HOUR_MS } from '../../schedule/studyDay';
 import { initialPosition } from '../../sync/protocol';
+import { mergeIncomingRows } from './mergeIncomingRows';
 import { startSyncScheduler } from './syncScheduler';
 
 const response = { next: initialPosition, remaining: 0, serverTime: 0, rows: {}, rejected: [] };
@@ -45,6 +47,14 @@ test('edits in quick succession share one push', async () => {
   await addTestWordbook(collection, { name: 'JLPT' });
   await vi.advanceTimersByTimeAsync(1000);
   expect(backend.push.mock.calls.map(([request]) => request.rows.wordbook.length)).toEqual([2]);
+});
+
+test('rows restored from a backup are pushed', async () => {
+  await collection.write((transaction) =>
+    mergeIncomingRows(transaction, 'card', [createCardRow()], 'backup'),
+  );
+  await vi.advanceTimersByTimeAsync(2000);
+  expect(backend.push).toHaveBeenCalledOnce();
 });
 
 test('requests during a run lead to one more run after it', async () => {
@@ -107,6 +117,6 @@ describe('after a failure', () => {
 
   test('the retry uses smaller batches', async () => {
     await scheduler.requestSync();
-    expect(backend.pull.mock.calls.map(([request]) => request.limit)).toEqual([1000, 100]);
+    expect(backend.pull.mock.calls.map(([request]) => request.limit)).toEqual([2000, 100]);
   });
 });

@@ -1,5 +1,6 @@
 import { MINUTE_MS } from '../../schedule/studyDay';
 import { MAX_BATCH_ROWS, type SyncBackend } from '../../sync/protocol';
+import { rowKinds } from '../../sync/row';
 import type { Collection } from '../collection';
 import { runSync, type SyncProgress } from './runSync';
 
@@ -75,8 +76,10 @@ export function startSyncScheduler({ collection, backend, onStatus }: SchedulerO
     return lastRun;
   }
 
-  const unsubscribe = collection.subscribe(({ hasLocalEdits }) => {
-    if (hasLocalEdits && timer === undefined) scheduleRun(EDIT_DELAY_MS);
+  const unsubscribe = collection.subscribe(({ topics }) => {
+    // Every write made by a sync run also changes 'syncState'.
+    const isLocalEdit = !topics.has('syncState') && rowKinds.some((kind) => topics.has(kind));
+    if (isLocalEdit && timer === undefined) scheduleRun(EDIT_DELAY_MS);
   });
   void requestSync();
 
