@@ -1,11 +1,9 @@
-import type { Credit, Entry, UsageFacts as BaseUsageFacts } from '@flashcard/core/model/lookup';
+import type { Credit, Entry, UsageFacts } from '@flashcard/core/model/lookup';
 import type { DictionaryRequest, RankedSense } from './types';
 
 export const MAX_MEANING_COUNT = 4;
 export const MAX_EXAMPLE_COUNT = 3;
 export const MAX_RELATED_WORD_COUNT = 6;
-
-export type UsageFacts = BaseUsageFacts & { commonerWords: string[]; wordFamily: string[] };
 
 export interface DictionaryEntry extends Omit<Entry, 'nuance'> {
   senses: RankedSense[];
@@ -14,7 +12,7 @@ export interface DictionaryEntry extends Omit<Entry, 'nuance'> {
   credits: Credit[];
 }
 
-export interface EnglishSenseSummary extends RankedSense {
+interface EnglishSenseSummary extends RankedSense {
   synonyms: string[];
   isVeryCommon: boolean;
   /** False if the form of the query or its context put this sense before the usual one. */
@@ -51,7 +49,6 @@ export const emptyUsageFacts: UsageFacts = {
   subjects: [],
   regions: [],
   patterns: [],
-  measureWords: [],
   commonerWords: [],
   wordFamily: [],
   variants: [],

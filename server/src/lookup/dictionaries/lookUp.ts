@@ -18,7 +18,7 @@ const MAX_SUGGESTION_COUNT = 5;
 /** With `auto`, these are tried before the languages of the operator's files. */
 const BUNDLED_LANGUAGES = ['en', 'zh-Hans'];
 
-export interface Sources {
+interface Sources {
   dictionaries: Dictionary[];
   pronunciations: PronunciationSource[];
 }

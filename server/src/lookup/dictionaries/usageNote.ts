@@ -1,4 +1,4 @@
-import type { UsageFacts } from './dictionary';
+import type { UsageFacts } from '@flashcard/core/model/lookup';
 
 const frequencySentences = {
   veryCommon: 'A very common word.',

@@ -21,6 +21,7 @@ const plainWordings: [RegExp, string][] = [
   [/\bderog\./g, 'disapproving'],
   [/\bTw\b/g, 'Taiwan'],
   [/\babbr\. (?:for|of)\b/g, 'short for'],
+  [/(?<=^|; )(lit|fig)\. (?!and)/g, '($1.) '],
   [/\blit\./g, 'literally'],
   [/\bfig\./g, 'figuratively'],
   [/\bonom\./g, 'sound'],

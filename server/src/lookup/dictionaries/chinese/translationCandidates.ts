@@ -12,7 +12,7 @@ const SHORTLIST_LENGTH = 8;
 /** Above this count, a word is common enough. */
 const MAX_COUNT = 8000;
 
-export interface TranslationCandidate {
+interface TranslationCandidate {
   record: CedictRecord;
   isVerb: boolean;
   /** Whether the query is the first thing that the record's glosses say. */

@@ -101,6 +101,10 @@ describe('forms', () => {
     expect(await lookUp(query)).toMatchObject({ headword, missReason: null });
   });
 
+  test.each(['take an interest in', 'take shelter in'])('%s is no separated phrasal verb', async (query) => {
+    expect((await lookUp(query)).missReason).toBe('unknownWord');
+  });
+
   test('a headword that is also an inflected form offers both', async () => {
     const result = await lookUp('left');
     expect(result).toMatchObject({ headword: 'left', otherLemmas: ['leave'] });

@@ -1,6 +1,5 @@
 import { bundledCredits } from '../credits';
 import {
-  emptyUsageFacts,
   listDistinct,
   listDistinctBy,
   prefixLabels,
@@ -115,7 +114,6 @@ export function findEnglishEntry(data: EnglishData, request: DictionaryRequest):
     examples: collectExamples(wordnet, senses).map((src) => ({ src, tgt: '' })),
     senses: [...senses, ...rankedSenses.filter((sense) => !senses.includes(sense))],
     usageFacts: {
-      ...emptyUsageFacts,
       frequency,
       ...firstSense.labels,
       patterns: findPatterns(firstSense),

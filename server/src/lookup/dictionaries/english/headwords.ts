@@ -14,7 +14,9 @@ const PARTICLES = new Set(
 const PLACEHOLDER_PATTERN = / \(?(?:someone|somebody|something|sb|sth)\b\.?\)?(?!')/g;
 const POSSESSIVE_PATTERN = /\b(?:my|your|his|her|its|our|their|someone's|somebody's|sb's)(?= )/;
 const REFLEXIVE_PATTERN = /\b(?:my|your|him|her|it|our|them)sel(?:f|ves)\b/;
-const MAX_SEPARATED_WORD_COUNT = 5;
+/** An object, then a particle. "Part in" and "an interest in" are not objects of "take in". */
+const SEPARATED_PARTICLE_PATTERN =
+  /^(?!an? .* [io]n$)(?:it|me|you|him|her|us|them|this|that|these|those|the|an?|my|your|his|our|their|some|every\w*|things)(?: \w+){0,2} (apart|around|aside|away|back|down|in|off|on|out|over|together|up)$/;
 
 export interface HeadwordMatch {
   lemma: string;
@@ -57,11 +59,9 @@ export function findLemmas(wordnet: WordNet, form: string): string[] {
 function matchVerbPhrase(wordnet: WordNet, key: string): HeadwordMatch | undefined {
   const [firstWord = '', ...rest] = key.replace(PLACEHOLDER_PATTERN, '').split(' ');
   const tail = rest.join(' ');
-  const lastWord = rest.at(-1) ?? '';
   const tails = [tail, tail.replace(POSSESSIVE_PATTERN, "one's").replace(REFLEXIVE_PATTERN, 'oneself')];
-  const hasObjectBeforeParticle =
-    rest.length < MAX_SEPARATED_WORD_COUNT && PARTICLES.has(lastWord) && !PARTICLES.has(rest[0] ?? '');
-  if (hasObjectBeforeParticle) tails.push(lastWord);
+  const particle = SEPARATED_PARTICLE_PATTERN.exec(tail)?.[1];
+  if (particle) tails.push(particle);
   const verbs = listDistinct([firstWord, findBaseForm(wordnet, firstWord, 'verb')]);
   const lemma = tails
     .flatMap((ending) => verbs.map((verb) => `${verb} ${ending}`.trim()))

@@ -11,7 +11,7 @@ import type { SenseAddress, WordNet } from './wordnet';
 /** High enough that senses which the corpus lacks are not shown beside a promoted one. */
 const MIN_EVERYDAY_WEIGHT = 10;
 const EXPLICIT_DEFINITION_PATTERN =
-  /sexual(ly)? (intercourse|arous|attract|promisc|relation|activit|stimul)|stimulate sexually|orgasm|genital|penis|prostitut|masturbat|(unattractive|ugly).* woman/;
+  /sexual(ly)? (intercourse|arous|attract|promisc|relation|activit|stimul)|stimulate sexually|orgasm|\bgenital|penis|prostitut|masturbat|(unattractive|ugly).* woman/;
 
 export interface EnglishSense extends RankedSense {
   /** The headword as this sense capitalises it. */
@@ -54,11 +54,8 @@ function readSense(wordnet: WordNet, lemma: string, address: SenseAddress): Engl
     exactIndex === -1 ? synset.words.findIndex((word) => word.toLowerCase() === lemma) : exactIndex;
   const labels = findSenseLabels(wordnet, synset, wordIndex + 1);
   const isUntaggedName = exactIndex === -1 && address.tagCount === 0;
-  // People are the named things whose definitions end in years.
   const isPerson =
-    exactIndex === -1 &&
-    findPointers(synset, 'instanceOf').length > 0 &&
-    /\d\)$|BC\)$/.test(synset.definition);
+    synset.category === 'person' && findPointers(synset, 'instanceOf').length > 0 && isUntaggedName;
   return {
     pos: address.pos,
     gloss: synset.definition,

@@ -82,7 +82,7 @@ async function correctWord(word: string): Promise<string[]> {
   return ranked.filter(({ score }) => score >= minScore).map(({ form }) => form);
 }
 
-/** Corrections of a word or phrase, best first. A phrase without any gets its own content words. */
+/** Corrections of a word or phrase, best first. A phrase without any gets its parts. */
 export async function suggestEnglishHeadwords(query: string): Promise<string[]> {
   const { wordnet } = await loadEnglishData();
   const words: string[] = toEnglishKey(query).match(/[a-z][a-z']*/g) ?? [];
@@ -95,7 +95,8 @@ export async function suggestEnglishHeadwords(query: string): Promise<string[]> 
     .map((correction) => words.map((word) => (word === unknownWord ? correction : word)).join(' '))
     .filter((phrase) => matchHeadword(wordnet, phrase));
   if (phrases.length > 0) return phrases;
-  return listDistinct(
-    words.filter((word) => !isFunctionWord(word)).map((word) => findLemmas(wordnet, word)[0]),
-  );
+  const shorterPhrase =
+    words.length > 2 ? matchHeadword(wordnet, words.slice(0, -1).join(' '))?.lemma : undefined;
+  const contentWords = words.filter((word) => !isFunctionWord(word));
+  return listDistinct([shorterPhrase, ...contentWords.map((word) => findLemmas(wordnet, word)[0])]);
 }

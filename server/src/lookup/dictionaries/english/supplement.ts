@@ -7,7 +7,7 @@ import { plainNouns } from './data/plainNouns';
 import { plainVerbsAndModifiers } from './data/plainVerbsAndModifiers';
 import { pronouns } from './data/pronouns';
 
-export interface SupplementSense {
+interface SupplementSense {
   spelling: string;
   pos: string;
   gloss: string;

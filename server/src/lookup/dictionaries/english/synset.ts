@@ -31,7 +31,7 @@ export interface SynsetAddress {
   offset: number;
 }
 
-export interface Pointer extends SynsetAddress {
+interface Pointer extends SynsetAddress {
   /** One-based indexes into `Synset.words`; 0 means the whole synset. */
   sourceWordNumber: number;
   targetWordNumber: number;

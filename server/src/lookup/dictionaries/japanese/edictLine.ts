@@ -5,7 +5,7 @@ import { isEdictTag, translateLabelTags, translatePosTags } from './edictTags';
 
 const MAX_EQUIVALENT_COUNT = 3;
 
-export interface EdictSense extends RankedSense, SenseLabels {
+interface EdictSense extends RankedSense, SenseLabels {
   tags: string[];
 }
 

@@ -21,6 +21,7 @@ get on with | verb | have a friendly relationship with | I get on with my neighb
 get on with | verb | continue doing | Get on with your work.
 get over | verb | feel better after an illness or a bad experience | It took a week to get over the flu. | improve in health
 get up | verb | leave your bed after sleeping | I get up at seven. | out of bed
+get used to | verb | become familiar with something so that it seems normal | You will get used to the cold.
 give up | verb | stop trying | Don't give up; you're nearly there. | admit defeat
 give up | verb | stop doing or having something | He gave up smoking. | put an end to a state
 go back | verb | return to a place | I want to go back to Rome.
@@ -37,6 +38,7 @@ look up | verb | search for information in a book or online | Look up the word i
 make up | verb | invent a story or an excuse | He made up an excuse. | artificial or untrue
 make up | verb | become friends again after an argument | They argued but soon made up. | come to terms
 make up for | verb | do something good that balances something bad | I'll make up for the lost time.
+pay attention to | verb | watch, listen to or think about carefully | Pay attention to the signs.
 pick up | verb | lift something | Pick up your toys. | take and lift upward
 pick up | verb | collect someone or something | I'll pick you up at six. | gather or collect
 put away | verb | return something to the place where it is kept | Put away your books.
@@ -48,8 +50,11 @@ such as | expression | for example | I like fruit such as pears.
 take care of | verb | keep safe and well, or be responsible for | She takes care of her father.
 take off | verb | remove a piece of clothing | Take off your coat. | remove clothes
 take off | verb | leave the ground and begin to fly | The plane took off on time. | depart from the ground
+take part in | verb | be one of the people who do an activity | She took part in the race.
 take up | verb | start a new hobby or activity | She took up tennis last year. | turn one's interest
 take up | verb | fill an amount of space or time | The piano takes up half the room. | take up time or space
+used to | expression | shows that something happened often or was true in the past | I used to live here.
+used to | adjective | familiar with something so that it seems normal | I am used to the noise.
 wait for | verb | stay until someone comes or something happens | We waited for the bus.
 wake up | verb | stop sleeping | I wake up early. | stop sleeping
 work out | verb | exercise | I work out twice a week. | do physical exercise

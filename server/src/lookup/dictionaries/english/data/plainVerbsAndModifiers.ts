@@ -31,6 +31,7 @@ make | verb | cause someone or something to be or do something | The news made m
 miss | verb | feel sad that someone or something is not with you | I miss my family. | suffer from the lack
 miss | verb | be too late for, or fail to hit or reach | Hurry or we'll miss the bus. | fail to reach or get to
 see | verb | notice with your eyes | I can see the sea from here. | perceive by sight
+study | verb | spend time learning about a subject | She studies law. | be a student of a certain subject
 take | verb | get hold of something | Take my hand. | get into one's hands
 take | verb | carry or move something to another place | Take an umbrella with you. | with oneself somewhere
 take | verb | need an amount of time | The trip takes an hour. | require (time or space)
@@ -39,6 +40,7 @@ think | verb | have an opinion or belief | I think you are right. | judge or reg
 travel | verb | go on a journey | We travel by train. | undertake a journey
 wake | verb | stop sleeping, or make someone stop sleeping | Wake me at seven. | stop sleeping
 wash | verb | clean with water | Wash your hands. | cleanse (one's body)
+write | verb | put words on paper or a screen | Write your name here. | communicate or express by writing
 again | adverb | one more time | Please say that again. | anew
 barely | adverb | only just; almost not | I could barely hear her. | almost not
 black | adjective | of the darkest color, like coal | He wore a black coat. | maximum darkness
