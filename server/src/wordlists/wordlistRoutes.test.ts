@@ -67,6 +67,14 @@ describe('ready lists', () => {
     expect(words.find(({ headword }) => headword === term)?.meanings[0]).toMatch(expected);
   });
 
+  test("a bundled list's own meaning and example are marked as model-written", async () => {
+    const words = await fetchWords(await createTestServer(), '/wordlists/information-technology');
+    expect(words.find(({ headword }) => headword === 'patch')).toMatchObject({
+      examples: [{ src: 'Apply the security patch.' }],
+      origins: { meanings: 'model', examples: 'model', phonetic: 'dictionary' },
+    });
+  });
+
   test('a word that the model completed for one learner is complete for the next, without a call', async () => {
     const { server, model } = await createServerWithModel(ephemeralEntry);
     await sendAsGuest(server, '/translate', {

@@ -6,16 +6,21 @@ import {
   topicRequestSchema,
 } from '@flashcard/core/model/wordlist';
 import type { FastifyInstance } from 'fastify';
+import PQueue from 'p-queue';
 import { z } from 'zod';
 import { HttpError } from '../http/errors';
 import type { Dictionaries } from '../lookup/dictionaries/types';
 import type { LookupService } from '../lookup/lookupService';
 import type { LanguageModel } from '../lookup/model/languageModel';
 import { createModelCall } from '../lookup/modelCall';
-import { fillWordlist } from './catalogue/fillWordlist';
+import { createListReplyCache } from './catalogue/listReplyCache';
 import { loadCatalogue } from './catalogue/loadCatalogue';
 import { pickWordsFromText } from './text/pickWordsFromText';
 import { proposeTopicWords } from './topic/proposeTopicWords';
+
+/** Each running analysis delays every other request by one time slice per event loop turn. */
+const MAX_RUNNING_ANALYSES = 3;
+const MAX_WAITING_ANALYSES = 50;
 
 const listParametersSchema = z.object({ id: z.string() });
 const listQuerySchema = z.object({ targetLang: knownLanguageSchema.prefault('en') });
@@ -39,23 +44,28 @@ export async function wordlistRoutes(
 ) {
   const { listsById, unreadableFiles } = await loadCatalogue(directory);
   for (const file of unreadableFiles) server.log.warn(file, 'Skipped an unreadable word list');
+  const loadListReply = createListReplyCache(lookups);
+  const analysisQueue = new PQueue({ concurrency: MAX_RUNNING_ANALYSES });
   const onRequest = server.requireCaller;
 
   server.get('/wordlists', async () => Array.from(listsById.values(), ({ summary }) => summary));
 
-  server.get('/wordlists/:id', { onRequest }, async (request) => {
+  server.get('/wordlists/:id', { onRequest }, async (request, reply) => {
     const list = listsById.get(listParametersSchema.parse(request.params).id);
     if (!list) throw new HttpError(404, 'notFound', 'No word list has this id');
     const { targetLang } = listQuerySchema.parse(request.query);
-    return { words: await fillWordlist(lookups, list, targetLang.tag) };
+    return reply.type('application/json; charset=utf-8').send(await loadListReply(list, targetLang.tag));
   });
 
   server.post(
     '/wordlists/from-text',
     { onRequest, bodyLimit: getBodyLimit(limits.analyzedTextLength) },
-    async (request) => ({
-      words: await pickWordsFromText(dictionaries, textRequestSchema.parse(request.body)),
-    }),
+    async (request) => {
+      const body = textRequestSchema.parse(request.body);
+      if (analysisQueue.size >= MAX_WAITING_ANALYSES)
+        throw new HttpError(503, 'busy', 'Too many texts are waiting for analysis');
+      return { words: await analysisQueue.add(() => pickWordsFromText(dictionaries, body)) };
+    },
   );
 
   server.post(

@@ -1,11 +1,7 @@
-import { setImmediate } from 'node:timers/promises';
-import { splitIntoChunks } from '@flashcard/core/model/arrays';
 import type { LookupResult } from '@flashcard/core/model/lookup';
 import type { ProposedWord } from '@flashcard/core/model/wordlist';
 import type { LookupService } from '../../lookup/lookupService';
 import type { ListedWord, Wordlist } from './wordlist';
-
-const WORDS_PER_BATCH = 200;
 
 /** The list's meaning replaces the dictionary's in the same language, and joins those in the learner's. */
 function selectMeanings(list: Wordlist, meaning: string, entry: LookupResult, targetLang: string) {
@@ -23,13 +19,22 @@ function mergeListedWord(
   entry: LookupResult,
   targetLang: string,
 ): ProposedWord {
-  const { name, source, license } = list.summary;
+  const { name, source, license, origin } = list.summary;
+  const textOrigin = origin === 'modelWritten' ? 'model' : 'dictionary';
+  // The model's examples have translations, which the list's lacks.
+  const usesListExample = word.example !== '' && entry.origins.examples !== 'model';
   return {
     ...entry,
     ...(word.meaning && { ...selectMeanings(list, word.meaning, entry, targetLang), missReason: null }),
     headword: word.term,
     reading: word.reading || undefined,
-    phonetic: entry.phonetic || word.reading,
+    phonetic: word.reading || entry.phonetic,
+    examples: usesListExample ? [{ src: word.example, tgt: '' }] : entry.examples,
+    origins: {
+      ...entry.origins,
+      ...(word.meaning && { meanings: entry.origins.meanings === 'model' ? 'model' : textOrigin }),
+      ...(usesListExample && { examples: textOrigin }),
+    },
     credits: [...entry.credits, { name: `${name} (${source})`, license, url: '' }],
   };
 }
@@ -41,23 +46,17 @@ export async function fillWordlist(
   targetLang: string,
 ): Promise<ProposedWord[]> {
   const { language: sourceLang, subject } = list.summary;
-  const filledWords: ProposedWord[] = [];
-  for (const words of splitIntoChunks(list.words, WORDS_PER_BATCH)) {
-    const entries = await lookups.lookUpCached(
-      words.map(({ term, reading, meaning }) => ({
-        query: term,
-        sourceLang,
-        targetLang,
-        subject,
-        reading,
-        glossHint: meaning,
-      })),
-    );
-    for (const [index, word] of words.entries()) {
-      const entry = entries[index];
-      if (entry) filledWords.push(mergeListedWord(list, word, entry, targetLang));
-    }
-    await setImmediate();
-  }
-  return filledWords;
+  const options = { sourceLang, targetLang, subject, skipsSuggestions: true };
+  const entries = await lookups.lookUpCached(
+    list.words.map(({ term, reading, meaning }) => ({
+      ...options,
+      query: term,
+      reading,
+      glossHint: list.meaningLang === 'en' ? meaning : '',
+    })),
+  );
+  return list.words.flatMap((word, index) => {
+    const entry = entries[index];
+    return entry ? [mergeListedWord(list, word, entry, targetLang)] : [];
+  });
 }

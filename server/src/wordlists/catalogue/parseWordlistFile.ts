@@ -10,7 +10,7 @@ import {
 } from '@flashcard/core/model/wordlist';
 import Papa from 'papaparse';
 import { z } from 'zod';
-import { parseTermNotation } from './termNotation';
+import { parseReadingNotation, parseTermNotation } from './termNotation';
 import type { Wordlist } from './wordlist';
 
 const PREVIEW_WORD_COUNT = 4;
@@ -28,8 +28,9 @@ const propertiesSchema = z.strictObject({
 
 const rowSchema = z.object({
   term: z.string().transform(parseTermNotation).pipe(createRequiredTextSchema(limits.termLength)),
-  reading: createTextSchema(limits.phoneticLength).transform(parseTermNotation).default(''),
+  reading: createTextSchema(limits.phoneticLength).transform(parseReadingNotation).default(''),
   meaning: createTextSchema(limits.meaningLength).default(''),
+  example: createTextSchema(limits.exampleLength).default(''),
   level: z.string().default(''),
 });
 
@@ -107,7 +108,7 @@ export function parseWordlistFile(
         preview: levelWords.slice(0, PREVIEW_WORD_COUNT).map(({ term }) => term),
       },
       meaningLang: properties['meaning language'].tag,
-      words: levelWords.map(({ term, reading, meaning }) => ({ term, reading, meaning })),
+      words: levelWords,
     }),
   );
 }

@@ -1,17 +1,23 @@
 import { expect, test } from 'vitest';
-import { parseTermNotation } from './termNotation';
+import { parseReadingNotation, parseTermNotation } from './termNotation';
 
 test.each([
   ['爸爸|爸', '爸爸'],
-  ['bàba|bà', 'bàba'],
   ['第（第二）', '第'],
-  ['dì (dì-èr)', 'dì'],
   ['有（一）些', '有一些'],
-  ['yǒu(yī)xiē', 'yǒuyīxiē'],
   ['称2', '称'],
   ['…极了', '极了'],
   ['MP3', 'MP3'],
   ['and/or', 'and/or'],
-])('reads %s as %s', (cell, expected) => {
+])('reads the term %s as %s', (cell, expected) => {
   expect(parseTermNotation(cell)).toBe(expected);
+});
+
+test.each([
+  ['bàba|bà', 'bàba'],
+  ['dì (dì-èr)', 'dì'],
+  ['shéi/shuí', 'shéi'],
+  ['/kæt/', '/kæt/'],
+])('reads the reading %s as %s', (cell, expected) => {
+  expect(parseReadingNotation(cell)).toBe(expected);
 });

@@ -2,9 +2,10 @@ import type { WordlistSummary } from '@flashcard/core/model/wordlist';
 
 export interface ListedWord {
   term: string;
-  /** Empty if the list has none; likewise `meaning`. */
+  /** Empty if the list has none; likewise `meaning` and `example`. */
   reading: string;
   meaning: string;
+  example: string;
 }
 
 export interface Wordlist {

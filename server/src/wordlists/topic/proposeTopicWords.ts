@@ -13,6 +13,7 @@ async function lookUpTerm(lookups: LookupService, request: TopicRequest, term: s
     sourceLang: request.sourceLang.tag,
     targetLang: request.targetLang.tag,
     subject: toTopicSubject(request.topic),
+    skipsSuggestions: true,
   };
   const lookUp = (queries: string[]) => lookups.lookUpCached(queries.map((query) => ({ ...context, query })));
   const [entry] = await lookUp([term]);

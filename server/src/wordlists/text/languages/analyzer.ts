@@ -7,6 +7,8 @@ export interface Token {
 }
 
 export interface Analyzer {
+  /** False if `Token.lemma` may be an inflected form. */
+  findsLemmas: boolean;
   /** Omits numbers and punctuation. */
   tokenize(sentence: string): Token[];
   /** 1 for the commonest word; `Infinity` for a word that is too rare to be ranked. */

@@ -1,3 +1,4 @@
+import { setImmediate } from 'node:timers/promises';
 import { Jieba } from '@node-rs/jieba';
 import { createLazyLoader } from '../../../lookup/dictionaries/loading';
 import type { Lexicon } from '../../../lookup/dictionaries/types';
@@ -8,10 +9,21 @@ const HAN_WORD = /^\p{Script=Han}+$/u;
 const NUMBER = /^第?[〇零一二两兩三四五六七八九十百千万萬亿億几幾]+$/;
 /** Jieba's part-of-speech tags for the names of people, places and organisations. */
 const NAME_TAG = /^n[rst]/;
+const LINE_FEED = 0x0a;
+const DICTIONARY_CHUNK_BYTES = 64 * 1024;
 
-const loadSegmenter = createLazyLoader(async () =>
-  Jieba.withDict((await import('@node-rs/jieba/dict.js')).dict),
-);
+/** Loads the dictionary in chunks of whole lines, because loading it at once blocks the event loop. */
+const loadSegmenter = createLazyLoader(async () => {
+  const { dict } = await import('@node-rs/jieba/dict.js');
+  const segmenter = new Jieba();
+  for (let start = 0; start < dict.length;) {
+    const end = dict.indexOf(LINE_FEED, start + DICTIONARY_CHUNK_BYTES) + 1 || dict.length;
+    segmenter.loadDict(dict.subarray(start, end));
+    start = end;
+    await setImmediate();
+  }
+  return segmenter;
+});
 
 /** Splits a compound that the dictionary lacks into its longest headwords of two or more characters. */
 function splitCompound(lexicon: Lexicon, compound: string): string[] {
@@ -26,6 +38,7 @@ function splitCompound(lexicon: Lexicon, compound: string): string[] {
 export async function loadChineseAnalyzer(lexicon: Lexicon, spokenRanks: WordRanks): Promise<Analyzer> {
   const segmenter = await loadSegmenter();
   return {
+    findsLemmas: true,
     tokenize: (sentence) =>
       segmenter
         .tag(sentence, true)

@@ -32,6 +32,7 @@ export function createEnglishAnalyzer(lexicon: EnglishLexicon, writtenRanks: Wor
   }
 
   return {
+    findsLemmas: true,
     tokenize(sentence) {
       const classifyCase = createCaseClassifier(sentence);
       const matches = [...sentence.matchAll(WORD_OR_PUNCTUATION)];

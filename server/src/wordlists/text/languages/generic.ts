@@ -16,6 +16,7 @@ export async function loadGenericAnalyzer(language: Language, ranks: WordRanks):
   const segmenter = new Intl.Segmenter(tag, { granularity: 'word' });
   const stopwords = await loadStopwords(language);
   return {
+    findsLemmas: false,
     tokenize(sentence) {
       const classifyCase = createCaseClassifier(sentence);
       return [...segmenter.segment(sentence)].flatMap(({ segment, index }): Token[] => {

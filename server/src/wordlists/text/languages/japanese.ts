@@ -38,6 +38,7 @@ function createToken({
 export async function loadJapaneseAnalyzer(ranks: WordRanks): Promise<Analyzer> {
   const tokenizer = await loadJapaneseTokenizer();
   return {
+    findsLemmas: true,
     tokenize: (sentence) =>
       tokenizer
         .tokenize(sentence)
