@@ -4,6 +4,7 @@ import type { LookupResult } from '@flashcard/core/model/lookup';
 import { toTermKey } from '@flashcard/core/model/text';
 import type { ProposedWord, TextRequest } from '@flashcard/core/model/wordlist';
 import type { Dictionaries, DictionaryRequest } from '../../lookup/dictionaries/types';
+import type { Analyzer } from './languages/analyzer';
 import { loadAnalyzer } from './languages/loadAnalyzer';
 import { isBelowLevel, rankCandidates } from './rankCandidates';
 import { splitSentences } from './sentences';
