@@ -119,7 +119,7 @@ export async function runSync(context: SyncContext): Promise<void> {
     await exchangeRows(context);
   } catch (error) {
     if (!(error instanceof UnknownMarkError)) throw error;
-    await context.collection.write(resetSyncState);
+    await resetSyncState(context.collection);
     await exchangeRows(context);
   }
 }
