@@ -67,14 +67,27 @@ test('leaving the editor with typed text asks first', async ({ page }) => {
   await expect(getField(page, 'Notes')).toHaveValue('unsaved');
 });
 
-test("the browser's Back button also asks before discarding typed text", async ({ page }) => {
+test("typed text can be recovered after the browser's Back button", async ({ page }) => {
   await openSeededWordbook(page);
   await getCardRow(page, 'café').click();
   await getField(page, 'Notes').fill('unsaved');
 
   await page.goBack();
+  await clickButton(page, 'Keep editing');
 
-  await expect(getText(page, 'Discard your changes?')).toBeVisible();
+  await expect(getField(page, 'Notes')).toHaveValue('unsaved');
+});
+
+test('discarding leaves the card unchanged', async ({ page }) => {
+  await openSeededWordbook(page);
+  await getCardRow(page, 'café').click();
+  await getField(page, 'Meaning').fill('unsaved');
+
+  await clickButton(page, 'Back');
+  await clickButton(page, 'Discard');
+
+  await getCardRow(page, 'café').click();
+  await expect(getField(page, 'Meaning')).toHaveValue('coffee house');
 });
 
 test('a refused write shows an error and keeps the typed text', async ({ page }) => {

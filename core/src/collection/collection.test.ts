@@ -54,7 +54,7 @@ test('tells subscribers which topics a write changed', async () => {
 
   await addTestWordbook(collection);
 
-  expect(listener).toHaveBeenCalledExactlyOnceWith({ topics: new Set(['wordbook']), hasLocalEdits: true });
+  expect(listener).toHaveBeenCalledExactlyOnceWith({ topics: new Set(['wordbook']) });
 });
 
 test('refuses a database written by a newer version', async () => {

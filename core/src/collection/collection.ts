@@ -16,8 +16,6 @@ export interface CollectionDependencies {
 
 export interface CollectionChange {
   topics: ReadonlySet<Topic>;
-  /** Whether the write left rows to push. False for rows that arrived by sync. */
-  hasLocalEdits: boolean;
 }
 
 /**
@@ -69,7 +67,7 @@ export async function openCollection({
     });
     const result = await runInTransaction(database, () => work(transaction));
     if (transaction.changedTopics.size > 0) {
-      const change = { topics: transaction.changedTopics, hasLocalEdits: transaction.operations.length > 0 };
+      const change = { topics: transaction.changedTopics };
       for (const listener of listeners) listener(change);
     }
     return result;

@@ -67,7 +67,6 @@ export const usageFactsSchema = z.object({
   subjects: wordArraySchema,
   regions: wordArraySchema,
   patterns: wordArraySchema,
-  measureWords: wordArraySchema.optional(),
   commonerWords: wordArraySchema,
   wordFamily: wordArraySchema,
   /** Other spellings, such as the other Chinese script. */

@@ -1,5 +1,5 @@
 import { zodResolver } from '@hookform/resolvers/zod';
-import { useEffect, useState, type ReactNode } from 'react';
+import { useState, type ReactNode } from 'react';
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { Button } from '../../ui/Button';
@@ -8,20 +8,15 @@ import { CardFields } from './CardFields';
 import { cardFormSchema, type CardFormValues } from './cardForm';
 import type { LookupContext } from './RefreshButton';
 import { UnsavedChangesGuard } from './UnsavedChangesGuard';
-
-/** Navigation away from the editor, which must wait until the unsaved-changes guard is off. */
-export function useEditorExit() {
-  const [exit, setExit] = useState<{ navigate: () => void } | null>(null);
-  useEffect(() => exit?.navigate(), [exit]);
-  return { isExiting: exit !== null, exitEditor: (navigate: () => void) => setExit({ navigate }) };
-}
+import { useDraftRecovery } from './useDraftRecovery';
+import type { EditorExit } from './useEditorExit';
 
 interface CardEditorProps {
   title: string;
   /** The stored values. The form follows them until the learner starts editing. */
   values: CardFormValues;
   context: LookupContext;
-  isExiting: boolean;
+  exit: EditorExit;
   onSave: (initial: CardFormValues, current: CardFormValues) => Promise<void>;
   actions?: ReactNode;
   notices?: ReactNode;
@@ -32,7 +27,7 @@ export function CardEditor({
   title,
   values,
   context,
-  isExiting,
+  exit: { isExiting, exitEditor },
   onSave,
   actions,
   notices,
@@ -44,6 +39,9 @@ export function CardEditor({
   const { isDirty, isSubmitting } = form.formState;
   if (!isDirty && values !== initialValues) setInitialValues(values);
 
+  const hasChanges = isDirty && !isExiting;
+  useDraftRecovery(form, initialValues, hasChanges);
+
   const submitForm = form.handleSubmit((current) => onSave(initialValues, current));
   return (
     <Screen
@@ -54,7 +52,7 @@ export function CardEditor({
       {notices}
       <CardFields form={form} context={context} />
       {children}
-      <UnsavedChangesGuard hasChanges={isDirty && !isExiting} />
+      <UnsavedChangesGuard hasChanges={hasChanges} onDiscard={exitEditor} />
     </Screen>
   );
 }

@@ -66,7 +66,7 @@ function SourceCredits({ sources: { origins, credits } }: { sources: Sources }) 
 function ExistingCardEditor({ card, values, context }: EditedCard) {
   const { t } = useTranslation();
   const runWrite = useWrite();
-  const { isExiting, exitEditor } = useEditorExit();
+  const exit = useEditorExit();
 
   async function saveCard(initial: CardFormValues, current: CardFormValues) {
     const tagNames = getTagNames(current.tags);
@@ -87,7 +87,7 @@ function ExistingCardEditor({ card, values, context }: EditedCard) {
     });
     if (!isSaved) return;
     showToast(t('card.saved'));
-    exitEditor(goBack);
+    exit.exitEditor(goBack);
   }
 
   return (
@@ -95,9 +95,9 @@ function ExistingCardEditor({ card, values, context }: EditedCard) {
       title={t('card.edit')}
       values={values}
       context={context}
-      isExiting={isExiting}
+      exit={exit}
       onSave={saveCard}
-      actions={<CardMenu card={card} onDeleted={() => exitEditor(goBack)} />}
+      actions={<CardMenu card={card} onDeleted={() => exit.exitEditor(goBack)} />}
       notices={<CardNotices card={card} />}
     >
       {card.sources && <SourceCredits sources={card.sources} />}

@@ -22,7 +22,7 @@ export function NewCardScreen() {
   const { data: wordbooks = [] } = useWordbooks();
   const runWrite = useWrite();
   const offerEntry = useOfferEntry();
-  const { isExiting, exitEditor } = useEditorExit();
+  const exit = useEditorExit();
   const [values] = useState(() =>
     toFormValues({ ...emptyCardText, term: params.term ?? '', sources: null }, []),
   );
@@ -53,7 +53,7 @@ export function NewCardScreen() {
     });
     if (!outcome.isSaved) return;
     const { id, isDuplicate } = outcome.result;
-    exitEditor(isDuplicate ? () => router.replace(offerEntry(id, toCardText(current))) : goBack);
+    exit.exitEditor(isDuplicate ? () => router.replace(offerEntry(id, toCardText(current))) : goBack);
   }
 
   return (
@@ -61,7 +61,7 @@ export function NewCardScreen() {
       title={t('card.new')}
       values={values}
       context={{ ...languages, subject: wordbook?.subject || undefined }}
-      isExiting={isExiting}
+      exit={exit}
       onSave={saveCard}
     />
   );

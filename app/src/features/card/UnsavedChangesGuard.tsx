@@ -5,8 +5,14 @@ import { useTranslation } from 'react-i18next';
 import { useServices } from '../../services/appServices';
 import { ConfirmSheet } from '../../ui/ConfirmSheet';
 
+interface UnsavedChangesGuardProps {
+  hasChanges: boolean;
+  /** Receives the navigation that was blocked. */
+  onDiscard: (navigate: () => void) => void;
+}
+
 /** Asks before a back button, a swipe or a closing page discards typed text. */
-export function UnsavedChangesGuard({ hasChanges }: { hasChanges: boolean }) {
+export function UnsavedChangesGuard({ hasChanges, onDiscard }: UnsavedChangesGuardProps) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const { guardPageUnload } = useServices();
@@ -22,7 +28,7 @@ export function UnsavedChangesGuard({ hasChanges }: { hasChanges: boolean }) {
       confirmLabel={t('card.discard')}
       cancelLabel={t('card.keepEditing')}
       isDestructive
-      onConfirm={() => navigation.dispatch(blockedAction)}
+      onConfirm={() => onDiscard(() => navigation.dispatch(blockedAction))}
       onClose={() => setBlockedAction(null)}
     />
   );
