@@ -1,5 +1,5 @@
 import type { Page } from '@playwright/test';
-import { startScriptedModel } from '../support/scriptedModel';
+import { ephemeralEntry, startScriptedModel } from '../support/scriptedModel';
 import { clickButton, getButton, getField, getText, openApp } from './support/actions';
 import { expect, test } from './support/fixtures';
 import { pickFile } from './support/seed';
@@ -32,6 +32,22 @@ test('a new learner studies the first TOEIC card after five taps', async ({ page
 
   await expect(getText(page, 'invoice')).toBeVisible();
   await expect(getButton(page, 'Show answer')).toBeVisible();
+});
+
+test('the model is asked to complete an added list, starting with its first card', async ({
+  page,
+  startServer,
+}) => {
+  const model = await startScriptedModel(() => ({ content: ephemeralEntry }));
+  try {
+    const origin = await startServer({ MODEL_URL: model.url, MODEL_NAME: model.config.name });
+    await openApp(page, `${origin}/new/list/law`);
+    await clickButton(page, /^Add \d+ words/);
+
+    await expect.poll(() => model.requests[0]?.input).toMatchObject({ query: 'contract', subject: 'law' });
+  } finally {
+    await model.close();
+  }
 });
 
 test('the catalogue is searched by name, level and language', async ({ page }) => {

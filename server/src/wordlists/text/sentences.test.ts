@@ -30,3 +30,7 @@ test('cuts text without punctuation into storable parts within the limit, losing
   expect(parts.join('')).toBe(text);
   expect(parts.filter((part) => part.length > limits.sentenceLength || !isStorableText(part))).toEqual([]);
 });
+
+test('drops a run of combining marks that no language has', () => {
+  expect([...splitSentences(`cafe\u0301 x${'\u0301\u0323'.repeat(100)}`)]).toEqual(['café x']);
+});

@@ -9,6 +9,8 @@ const UNSPACED_CHARACTER = String.raw`[\p{scx=Han}\p{scx=Hiragana}\p{scx=Katakan
 const WIDE_CHARACTER = new RegExp(UNSPACED_CHARACTER, 'gu');
 const UNSPACED_LINE_BREAK = new RegExp(`(?<=${UNSPACED_CHARACTER})\n(?=${UNSPACED_CHARACTER})`, 'gu');
 const INVISIBLE_CHARACTER = /[\u00ad\u200b\ufeff]/g;
+/** Normalization takes quadratic time in the length of a run of combining marks. */
+const EXCESSIVE_MARK_RUN = /\p{M}{30,}/gu;
 const FOOTNOTE_MARK = /\[\d{1,3}\]/g;
 const ABBREVIATION = String.raw`(?<!\p{L})(?:\p{Lu}|Mr|Mrs|Ms|Dr|Prof|St|Mt|No|Fig|vs|e\.g|i\.e)`;
 const SENTENCE_BOUNDARY = new RegExp(
@@ -59,7 +61,11 @@ function* splitLongSentence(sentence: string): Generator<string> {
 
 /** No sentence exceeds `limits.sentenceLength`, which also bounds the cost of tokenizing one. */
 export function* splitSentences(text: string): Generator<string> {
-  const cleanText = text.normalize('NFC').replace(INVISIBLE_CHARACTER, '').replace(FOOTNOTE_MARK, '');
+  const cleanText = text
+    .replace(INVISIBLE_CHARACTER, '')
+    .replace(FOOTNOTE_MARK, '')
+    .replace(EXCESSIVE_MARK_RUN, '')
+    .normalize('NFC');
   for (const paragraph of splitParagraphs(cleanText)) {
     if (paragraph === '') continue;
     for (const sentence of paragraph.split(SENTENCE_BOUNDARY)) yield* splitLongSentence(sentence);
