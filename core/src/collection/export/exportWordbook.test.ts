@@ -126,12 +126,12 @@ describe('Anki package', () => {
     mode: fc.constantFrom('flashcard', 'sibling'),
     stability: fc.constant(null),
   });
-  // HTML collapses whitespace, and an Anki tag cannot contain any.
+  // HTML collapses runs of spaces.
   const anyDraft = fc.record({
     ...createDraftArbitraries({
       term: anyWord,
       text: createTextArbitrary([' ', '\n', '\n\n']),
-      tag: anyWord,
+      tag: createTextArbitrary([' ']),
     }),
     suspended: fc.boolean(),
     loadHistory: fc
@@ -189,7 +189,7 @@ describe('Anki package', () => {
       { text: { term: 'sol' }, tags: ['week 1'] },
     ]);
     const { job, cards } = await importContent(await createPackage(), { collection });
-    expect(job.added).toBe(0);
-    expect(cards).toHaveLength(1);
+    expect(job).toMatchObject({ added: 0, updated: 0 });
+    expect(cards).toMatchObject([{ tags: ['week 1'] }]);
   });
 });

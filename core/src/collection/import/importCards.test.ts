@@ -134,6 +134,15 @@ test('a repeated import doubles nothing and keeps joined meanings', async () => 
   expect(await readLogs()).toHaveLength(1);
 });
 
+test('an unchanged Anki note keeps a meaning that was added to its card', async () => {
+  const drafts = [createDraft('bank', 'lender', { ankiGuid: 'g1' })];
+  await runImport(drafts);
+  const [{ id }] = await readCards();
+  await collection.write((transaction) => updateCard(transaction, id, { meaning: 'lender\nriverside' }));
+  await runImport(drafts, { duplicatePolicy: 'update' });
+  expect(await readCards()).toMatchObject([{ meaning: 'lender\nriverside' }]);
+});
+
 test('an over-long meaning overflows into the notes and is reported', async () => {
   const job = await runImport([createDraft('set', 'a'.repeat(2500))]);
   expect(await readCards()).toMatchObject([{ meaning: 'a'.repeat(2000), notes: 'a'.repeat(500) }]);

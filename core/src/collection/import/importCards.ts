@@ -11,8 +11,7 @@ import { insertDrafts } from './insertDrafts';
 import { matchDrafts } from './matchDrafts';
 import { updateFromDrafts } from './updateFromDrafts';
 
-/** Small enough that a batch's rows are collected as short-lived garbage. */
-const DRAFTS_PER_BATCH = 200;
+const DRAFTS_PER_BATCH = 1000;
 
 /** What happens to a row whose card was saved before this import. */
 export type DuplicatePolicy = 'skip' | 'update';

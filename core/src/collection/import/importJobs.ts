@@ -29,18 +29,17 @@ export interface ImportJob extends Record<RowOutcome, number> {
   isUndone: boolean;
 }
 
-/** Stores the job with the transaction's operations so far. `undoImport` finds the reviews by card. */
+/** Stores the job with the transaction's operations so far. */
 export async function saveImportJob(
   transaction: Transaction,
   job: ImportJob,
   entries: readonly ReportEntry[],
 ): Promise<void> {
-  const operations = transaction.operations.filter((operation) => operation.kind !== 'reviewLog');
   await transaction.query('INSERT INTO import_jobs (id, job, entries, operations) VALUES (?, ?, ?, ?)', [
     job.id,
     JSON.stringify(job),
     JSON.stringify(entries),
-    JSON.stringify(operations),
+    JSON.stringify(transaction.operations),
   ]);
   await transaction.query('DELETE FROM import_jobs WHERE sequence <= last_insert_rowid() - ?', [
     RETAINED_JOB_COUNT,

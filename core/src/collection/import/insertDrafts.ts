@@ -4,6 +4,8 @@ import type { NormalizedDraft } from './cardDraft';
 import type { TagLinker } from './draftTags';
 import { normalizeSchedule, toImportedReview } from './normalizeHistory';
 
+/** Small enough that a batch is collected as short-lived garbage. */
+const REVIEWS_PER_BATCH = 900;
 const COUNTER_DIGITS = 2;
 const counterSuffixes = Array.from({ length: 16 ** COUNTER_DIGITS }, (_, count) =>
   count.toString(16).padStart(COUNTER_DIGITS, '0'),
@@ -20,6 +22,13 @@ function createIdSequence(createId: () => string): () => string {
   };
 }
 
+/** Empties `logs`. Their ids are not kept as an operation, because `undoImport` finds them by card. */
+async function flushReviewLogs(transaction: Transaction, logs: NewRow<'reviewLog'>[]): Promise<void> {
+  const operationCount = transaction.operations.length;
+  await transaction.insert('reviewLog', logs.splice(0));
+  transaction.operations.length = operationCount;
+}
+
 /** Inserts one card per draft, with its tag links and reviews. Returns the number of reviews. */
 export async function insertDrafts(
   transaction: Transaction,
@@ -31,6 +40,7 @@ export async function insertDrafts(
   const cards: NewRow<'card'>[] = [];
   const links: NewRow<'cardTag'>[] = [];
   const logs: NewRow<'reviewLog'>[] = [];
+  let reviewCount = 0;
   for (const draft of drafts) {
     const id = transaction.createId();
     const { schedule, reviews } = draft.loadHistory();
@@ -54,9 +64,11 @@ export async function insertDrafts(
     for (const review of reviews) {
       logs.push({ id: createLogId(), fields: { review: toImportedReview(review, id), undone: false } });
     }
+    reviewCount += reviews.length;
+    if (logs.length >= REVIEWS_PER_BATCH) await flushReviewLogs(transaction, logs);
   }
+  await flushReviewLogs(transaction, logs);
   await transaction.insert('card', cards);
   await transaction.insert('cardTag', links);
-  await transaction.insert('reviewLog', logs);
-  return logs.length;
+  return reviewCount;
 }

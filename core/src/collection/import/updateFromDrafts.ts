@@ -1,5 +1,6 @@
 import { dequal } from 'dequal/lite';
 import { cardTextFields, type Card, type CardText } from '../../model/card';
+import { joinCardText } from '../../model/joinCardText';
 import { toCardTagId } from '../../model/tag';
 import { toTermKey } from '../../model/text';
 import { findCardsByTerm, getCards } from '../cards';
@@ -9,10 +10,14 @@ import type { NormalizedDraft } from './cardDraft';
 import type { TagLinker } from './draftTags';
 import type { ReportEntry } from './importReport';
 
-/** An empty field of `text` is no change, so a file with fewer columns erases nothing. */
-function findTextChanges(card: Card, text: CardText): Partial<CardText> {
+/**
+ * An empty field of the draft is no change, so a file with fewer columns erases nothing. Neither is an Anki
+ * note's field that the card already contains, so text that was joined to the card stays.
+ */
+function findTextChanges(card: Card, { text, ankiGuid }: NormalizedDraft): Partial<CardText> {
+  const joinedText = ankiGuid ? { ...joinCardText(card, text), term: text.term } : text;
   const changedFields = cardTextFields.filter(
-    (field) => text[field].length > 0 && !dequal(text[field], card[field]),
+    (field) => text[field].length > 0 && !dequal(joinedText[field], card[field]),
   );
   return Object.fromEntries(changedFields.map((field) => [field, text[field]]));
 }
@@ -44,7 +49,7 @@ export async function updateFromDrafts(
       entries.push({ ...entry, reason: 'termInUse' });
       continue;
     }
-    const fields = findTextChanges(card, draft.text);
+    const fields = findTextChanges(card, draft);
     const hasTextChanges = Object.keys(fields).length > 0;
     const links = listLinks(id, draft).filter(({ tagId }) => !savedLinkIds.has(toCardTagId(id, tagId)));
     if (hasTextChanges) patches.push({ id, fields });

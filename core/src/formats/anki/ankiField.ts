@@ -28,7 +28,7 @@ export function containsMarkup(text: string): boolean {
 }
 
 export function splitAnkiTags(tags: string): string[] {
-  return tags.trim().split(/\s+/);
+  return tags.trim().split(/[ \u3000]+/);
 }
 
 /** Replaces each cloze, nested ones included, by its answer, and appends its hint to `hints`. */

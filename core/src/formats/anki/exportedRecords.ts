@@ -26,7 +26,8 @@ export function createNoteRecord(id: number, card: ExportedCard): SqlRecord {
     guid: card.ankiGuid ?? card.id,
     mid: NOTE_TYPE_ID,
     mod: toSeconds(card.updatedAt),
-    tags: card.tags.map((tag) => ` ${tag.replace(/\s+/g, '_')} `).join(''),
+    // Anki separates tags by spaces, but not by no-break spaces.
+    tags: card.tags.map((tag) => ` ${tag.replaceAll(' ', '\u00a0')} `).join(''),
     flds: toExportCells(card)
       .map((cell) => convertTextToHtml(cell.replaceAll(FIELD_SEPARATOR, ' ')))
       .join(FIELD_SEPARATOR),

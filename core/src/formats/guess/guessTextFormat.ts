@@ -7,7 +7,8 @@ import { tableSeparators } from './guessSeparator';
 import { isLanguageName } from './languageNames';
 import { getShare } from './statistics';
 
-const PLECO_CARD = /^[^\t]*\p{sc=Han}[^\t]*(\t(?:[a-zü:]+[1-5][^\ta-z]*)+(\t[^\t]*)?|\](\t.*)?)$/iu;
+const PLECO_CARD =
+  /^(?=[^\t]*\p{sc=Han})[^\t]*(\t(?:[a-zü:]+[1-5][ /'’·,.-]*)+(\t[^\t]*)?|\p{sc=Han}\](\t.*)?)$/iu;
 const PLECO_CATEGORY = /^\/\/[^\t]*\n\p{sc=Han}/u;
 const QUOTED_CELL = /(^|\t)"/m;
 /** A line with spaces or punctuation at its start reads as the rest of a definition, not as a bare word. */

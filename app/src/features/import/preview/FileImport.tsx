@@ -90,12 +90,11 @@ export function FileImport({ file, onPickFile, onClose }: FileImportProps) {
       }
     >
       {needsEncoding ? (
-        <>
-          <EmptyState icon={Languages} title={t('import.encodingTitle')} message={message} />
+        <EmptyState icon={Languages} title={t('import.encodingTitle')} message={message}>
           <RowGroup>
             <EncodingRow value={options.encoding} onChange={(encoding) => setOptions({ encoding })} />
           </RowGroup>
-        </>
+        </EmptyState>
       ) : (
         <EmptyState icon={FileX} tone="danger" title={t('import.errorTitle')} message={message}>
           {errorCode === 'isBackup' && (
