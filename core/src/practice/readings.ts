@@ -1,10 +1,9 @@
+import { TONE_MARKS } from '../model/pinyin';
 import { toSearchKey } from '../model/text';
 
 const HAN = /\p{Script=Han}/u;
 const KANA_READING = /^[\p{Script=Hiragana}\p{Script=Katakana}ー\s]+$/u;
 const ROMANIZED_READING = /^[a-z][a-z\u0300-\u030c\d:'’\s-]*$/i;
-/** The combining marks of pinyin tones 1 to 4. */
-const TONE_MARKS = ['\u0304', '\u0301', '\u030c', '\u0300'];
 const NEUTRAL_TONES = ['0', '5'];
 
 export function isKanaReading(reading: string): boolean {
