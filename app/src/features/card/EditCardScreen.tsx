@@ -17,11 +17,12 @@ import { useWrite } from '../profile/useWrite';
 import { CardHistory } from '../progress/CardHistory';
 import { NotFoundScreen } from '../shell/NotFoundScreen';
 import { getTagNames } from '../tags/TagPicker';
-import { CardEditor, useEditorExit } from './CardEditor';
+import { CardEditor } from './CardEditor';
 import { getCardChanges, toFormValues, type CardFormValues } from './cardForm';
 import { CardMenu } from './CardMenu';
 import { CardNotices } from './CardNotices';
 import type { LookupContext } from './RefreshButton';
+import { useEditorExit } from './useEditorExit';
 
 interface EditedCard {
   card: Card;

@@ -11,9 +11,10 @@ import { useSettings } from '../profile/profileContext';
 import { useWrite } from '../profile/useWrite';
 import { getTagNames } from '../tags/TagPicker';
 import { useWordbooks } from '../wordbook/useWordbooks';
-import { CardEditor, useEditorExit } from './CardEditor';
+import { CardEditor } from './CardEditor';
 import { getCardChanges, toCardText, toFormValues, type CardFormValues } from './cardForm';
 import { useOfferEntry } from './offeredEntry';
+import { useEditorExit } from './useEditorExit';
 
 export function NewCardScreen() {
   const { t } = useTranslation();

@@ -8,11 +8,14 @@ import { ConfirmSheet } from '../../ui/ConfirmSheet';
 interface UnsavedChangesGuardProps {
   hasChanges: boolean;
   /** Receives the navigation that was blocked. */
-  onDiscard: (navigate: () => void) => void;
+  onDiscard?: (navigate: () => void) => void;
 }
 
 /** Asks before a back button, a swipe or a closing page discards typed text. */
-export function UnsavedChangesGuard({ hasChanges, onDiscard }: UnsavedChangesGuardProps) {
+export function UnsavedChangesGuard({
+  hasChanges,
+  onDiscard = (navigate) => navigate(),
+}: UnsavedChangesGuardProps) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const { guardPageUnload } = useServices();
