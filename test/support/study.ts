@@ -5,8 +5,17 @@ import { getStudyState, type StudySession } from '@flashcard/core/collection/stu
 import type { Card } from '@flashcard/core/model/card';
 import { GOOD, newSchedule, type Grade, type Schedule } from '@flashcard/core/model/schedule';
 import { DAY_MS, getStudyDay, type Moment } from '@flashcard/core/schedule/studyDay';
+import { createTestClock } from './clock';
+import { addTestWordbook, openTestCollection } from './collection';
 
-export const allDueSession: StudySession = { type: 'due', wordbookId: null };
+const allDueSession: StudySession = { type: 'due', wordbookId: null };
+
+/** A collection with one empty wordbook, on a clock that the test can move. */
+export async function openStudyFixture() {
+  const clock = createTestClock();
+  const collection = await openTestCollection({ clock });
+  return { clock, collection, wordbookId: await addTestWordbook(collection) };
+}
 
 /** A review card last answered one interval before its due day. By default it is due today. */
 export function createReviewSchedule(

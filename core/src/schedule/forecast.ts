@@ -73,7 +73,7 @@ function getRecallRange(recalledCount: number, coveredCount: number, cardCount: 
 
 /** Runs the planner on a sample of the wordbook until the exam, with answers drawn from the memory model. */
 export function forecastPlan(inputs: ForecastInputs, plan: ExamPlan): Forecast {
-  const { scheduler, pace, limits, studiedSample, studiedCardCount } = inputs;
+  const { scheduler, calibration, pace, limits, studiedSample, studiedCardCount } = inputs;
   const today = getStudyDay(inputs.moment);
   const offsetMs = inputs.moment.zone.getOffsetMs(inputs.moment.time);
   const zone = { getOffsetMs: () => offsetMs };
@@ -93,10 +93,10 @@ export function forecastPlan(inputs: ForecastInputs, plan: ExamPlan): Forecast {
   let reviewCredit = 0;
 
   for (let day = today; day < plan.examDay; day += daysPerStep) {
-    const context = { moment: getMoment(day), scheduler };
+    const context = { moment: getMoment(day), scheduler, calibration };
     const dayCount = Math.min(daysPerStep, plan.examDay - day);
     const completed = day === today ? inputs.completedToday : { newCount: 0, reviewCount: 0 };
-    const rankedCards = rankReviewCards(cards, plan.examDay, context.moment);
+    const rankedCards = rankReviewCards(cards, plan.examDay, context);
     const available = {
       newCount: newCardCount + completed.newCount,
       reviewCount:

@@ -1,5 +1,6 @@
 import { clamp, computeDecayFactor, default_w, FSRSAlgorithm, S_MIN } from 'ts-fsrs';
 import { MAX_EASE, MIN_EASE, type Grade, type Schedule } from '../model/schedule';
+import { defaultCalibration, getFsrsParameters, type Calibration } from './calibration';
 import { getStudyDay, type Moment, type TimeZone } from './studyDay';
 
 export interface MemoryState {
@@ -9,8 +10,17 @@ export interface MemoryState {
   difficulty: number;
 }
 
-const algorithm = new FSRSAlgorithm({});
 const { decay, factor } = computeDecayFactor(default_w);
+const algorithms = new WeakMap<Calibration, FSRSAlgorithm>();
+
+function getAlgorithm(calibration: Calibration): FSRSAlgorithm {
+  let algorithm = algorithms.get(calibration);
+  if (!algorithm) {
+    algorithm = new FSRSAlgorithm({ w: getFsrsParameters(calibration) });
+    algorithms.set(calibration, algorithm);
+  }
+  return algorithm;
+}
 
 /** The FSRS forgetting curve. The library's own function recomputes `factor` on every call. */
 export function getRecallProbability(stability: number, elapsedDays: number): number {
@@ -27,9 +37,10 @@ export function getNextMemoryState(
   memory: MemoryState | null,
   elapsedDays: number,
   grade: Grade,
+  calibration = defaultCalibration,
 ): MemoryState {
   const recallProbability = memory ? getRecallProbability(memory.stability, elapsedDays) : undefined;
-  return algorithm.next_state(memory, elapsedDays, grade, recallProbability);
+  return getAlgorithm(calibration).next_state(memory, elapsedDays, grade, recallProbability);
 }
 
 /** The memory state after each of one card's `reviews`, which must be in chronological order. */

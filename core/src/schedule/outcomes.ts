@@ -11,6 +11,7 @@ import {
   type Schedule,
 } from '../model/schedule';
 import type { Settings } from '../model/settings';
+import type { Calibration } from './calibration';
 import { applyFuzz } from './fuzz';
 import { getElapsedDays, getMemoryState, getNextMemoryState, type MemoryState } from './memory';
 import { getModelInterval } from './retention';
@@ -34,6 +35,8 @@ export interface ScheduledCard {
 export interface SchedulingContext {
   moment: Moment;
   scheduler: Settings['scheduler'];
+  /** Omitted for a learner to whom the memory model has not been fitted. */
+  calibration?: Calibration;
   /** Shifts the FSRS scheduler's retention, in log-odds. Simulations use it to compare at equal recall. */
   retentionOffset?: number;
 }
@@ -132,7 +135,7 @@ const answerHandlers = {
 export function getOutcome(
   card: ScheduledCard,
   grade: Grade,
-  { moment, scheduler, retentionOffset }: SchedulingContext,
+  { moment, scheduler, calibration, retentionOffset }: SchedulingContext,
 ): Outcome {
   const previous = card.schedule;
   const elapsedDays = getElapsedDays(previous, moment);
@@ -140,6 +143,7 @@ export function getOutcome(
     previous.state === 'new' ? null : getMemoryState(previous),
     elapsedDays,
     grade,
+    calibration,
   );
   const answer = { card, grade, moment, scheduler, retentionOffset, elapsedDays, memory };
   const next = answerHandlers[previous.state](answer);

@@ -11,7 +11,7 @@ function listRankedNames(fieldsByName) {
     name,
     schedule: createReviewSchedule(moment, fields),
   }));
-  return rankReviewCards(cards, getStudyDay(moment) + 7, moment).map(({ card }) => card.name);
+  return rankReviewCards(cards, getStudyDay(moment) + 7, { moment }).map(({ card }) => card.name);
 }
 
 test('a fading card that is not due ranks above a stable card that is', () => {

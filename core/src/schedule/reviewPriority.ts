@@ -1,6 +1,7 @@
 import { AGAIN, GOOD, type Schedule } from '../model/schedule';
 import { getElapsedDays, getMemoryState, getNextMemoryState, getRecallProbability } from './memory';
-import { getStudyDay, type Moment } from './studyDay';
+import type { SchedulingContext } from './outcomes';
+import { getStudyDay } from './studyDay';
 
 /** A card above this recall probability is not reviewed before it is due, however much time is spare. */
 const MAX_EARLY_RECALL = 0.97;
@@ -11,13 +12,19 @@ export type PrioritySchedule = Pick<
   'dueDay' | 'intervalDays' | 'ease' | 'lastReviewedAt' | 'stability' | 'difficulty'
 >;
 
-export interface RankedCard<Card> {
+type RankingContext = Pick<SchedulingContext, 'moment' | 'calibration'>;
+
+interface RankedCard<Card> {
   card: Card;
   priority: number;
 }
 
 /** The gain in recall on `examDay` per expected answer of a review now. Null if the review should wait. */
-function getReviewPriority(schedule: PrioritySchedule, examDay: number, moment: Moment): number | null {
+function getReviewPriority(
+  schedule: PrioritySchedule,
+  examDay: number,
+  { moment, calibration }: RankingContext,
+): number | null {
   const today = getStudyDay(moment);
   const memory = getMemoryState(schedule);
   const elapsedDays = getElapsedDays(schedule, moment);
@@ -25,8 +32,13 @@ function getReviewPriority(schedule: PrioritySchedule, examDay: number, moment: 
   if (recall > MAX_EARLY_RECALL && (schedule.dueDay ?? today) > today) return null;
 
   const daysLeft = examDay - today;
-  const passed = getNextMemoryState(memory, elapsedDays, GOOD);
-  const relearned = getNextMemoryState(getNextMemoryState(memory, elapsedDays, AGAIN), 0, GOOD);
+  const passed = getNextMemoryState(memory, elapsedDays, GOOD, calibration);
+  const relearned = getNextMemoryState(
+    getNextMemoryState(memory, elapsedDays, AGAIN, calibration),
+    0,
+    GOOD,
+    calibration,
+  );
   const failureRate = 1 - recall;
   const gain =
     recall * getRecallProbability(passed.stability, daysLeft) +
@@ -46,11 +58,11 @@ export function compareByPriority(a: { priority: number }, b: { priority: number
 export function rankReviewCards<Card extends { schedule: PrioritySchedule }>(
   cards: readonly Card[],
   examDay: number,
-  moment: Moment,
+  context: RankingContext,
 ): RankedCard<Card>[] {
   const rankedCards: RankedCard<Card>[] = [];
   for (const card of cards) {
-    const priority = getReviewPriority(card.schedule, examDay, moment);
+    const priority = getReviewPriority(card.schedule, examDay, context);
     if (priority !== null) rankedCards.push({ card, priority });
   }
   return rankedCards.sort(compareByPriority);

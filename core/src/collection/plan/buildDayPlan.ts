@@ -8,6 +8,7 @@ import { queryCount, type Reader } from '../storage/database';
 import { IN_JSON_ARRAY } from '../storage/rowStore';
 import { IS_NEW, IS_REVIEW } from '../study/conditions';
 import { queryRow } from '../study/queries';
+import { getCalibration } from '../study/storedCalibration';
 import { getCompletedShare, getStudyPace, listReviewedCardIds } from './answerTotals';
 
 /** Bounds the time for which ranking blocks the JavaScript thread. */
@@ -40,6 +41,7 @@ async function listMostValuableCardIds(
     'SELECT json_group_array(rowid) AS rowIds FROM cards WHERE wordbook_id = ? AND deleted_at IS NULL',
     [wordbookId],
   );
+  const context = { moment: reader.moment, calibration: await getCalibration(reader) };
   let best: { id: string; priority: number }[] = [];
   const yieldIfDue = createTimeSlicer();
   for (const chunk of splitIntoChunks(JSON.parse(rowIds) as number[], CARDS_PER_CHUNK)) {
@@ -51,7 +53,7 @@ async function listMostValuableCardIds(
       [JSON.stringify(chunk)],
     );
     const cards = records.map((record) => ({ id: record.id, schedule: record }));
-    const ranked = rankReviewCards(cards, examDay, reader.moment).map(({ card, priority }) => ({
+    const ranked = rankReviewCards(cards, examDay, context).map(({ card, priority }) => ({
       id: card.id,
       priority,
     }));

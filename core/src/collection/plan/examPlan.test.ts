@@ -1,12 +1,12 @@
 import { beforeEach, describe, expect, test } from 'vitest';
-import { createTestClock } from '../../../../test/support/clock';
-import { addTestWordbook, openTestCollection } from '../../../../test/support/collection';
+import { addTestWordbook } from '../../../../test/support/collection';
 import {
   addScheduledCards,
   createNewSchedules,
   createReviewSchedule,
   finishQueue,
   gradeNextCard,
+  openStudyFixture,
   readStudyState,
 } from '../../../../test/support/study';
 import { DAY_MS, getStudyDay } from '../../schedule/studyDay';
@@ -19,9 +19,7 @@ import { getForecastInputs, removeExamPlan, setExamPlan } from './examPlan';
 let clock, collection, wordbookId;
 
 beforeEach(async () => {
-  clock = createTestClock();
-  collection = await openTestCollection({ clock });
-  wordbookId = await addTestWordbook(collection);
+  ({ clock, collection, wordbookId } = await openStudyFixture());
 });
 
 const addCards = (schedules) => addScheduledCards(collection, wordbookId, schedules);

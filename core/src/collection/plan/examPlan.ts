@@ -2,6 +2,7 @@ import type { ExamPlan } from '../../model/wordbook';
 import { MAX_PLAN_DAYS } from '../../schedule/assessPlan';
 import { getActivePlan } from '../../schedule/dailyShare';
 import { FORECAST_SAMPLE_SIZE, type ForecastInputs } from '../../schedule/forecast';
+import { sampleEvenly } from '../../schedule/sampleEvenly';
 import { getStudyDay } from '../../schedule/studyDay';
 import { getSettings } from '../settings';
 import type { Reader } from '../storage/database';
@@ -9,6 +10,7 @@ import { IN_JSON_ARRAY, selectEntities } from '../storage/rowStore';
 import type { Transaction } from '../storage/transaction';
 import { IS_LEARNING, IS_REVIEW } from '../study/conditions';
 import { queryRow } from '../study/queries';
+import { getCalibration } from '../study/storedCalibration';
 import { getWordbook, updateWordbook } from '../wordbooks';
 import { getCompletedShare, getStudyPace } from './answerTotals';
 import { countNewCards } from './buildDayPlan';
@@ -55,8 +57,7 @@ async function sampleStudiedCards(
     [wordbookId, wordbookId],
   );
   const rowIds = JSON.parse(rowIdsJson) as number[];
-  const stride = Math.ceil(rowIds.length / FORECAST_SAMPLE_SIZE);
-  const sampleRowIds = rowIds.filter((_, index) => index % stride === Math.floor(stride / 2));
+  const sampleRowIds = sampleEvenly(rowIds, FORECAST_SAMPLE_SIZE);
   const studiedSample = await selectEntities(reader, 'card', `WHERE rowid ${IN_JSON_ARRAY}`, [
     JSON.stringify(sampleRowIds),
   ]);
@@ -69,6 +70,7 @@ export async function getForecastInputs(reader: Reader, wordbookId: string): Pro
   return {
     moment: reader.moment,
     scheduler,
+    calibration: await getCalibration(reader),
     limits: { newPerDay, reviewsPerDay },
     pace: await getStudyPace(reader, wordbookId),
     completedToday: await getCompletedShare(reader, wordbookId),

@@ -6,7 +6,7 @@ interface WordbookCardCount {
   cardCount: number;
 }
 
-/** Rows are never removed, so this changes exactly when a card is inserted. */
+/** A deleted card keeps its row, so this changes exactly when a card is inserted. */
 export const LAST_CARD_ROW_ID = '(SELECT coalesce(max(rowid), 0) FROM cards)';
 
 /** Counting scans every card, so the result is kept in the `card_counts` cache until cards change. */

@@ -1,14 +1,17 @@
 import { defaultSettings, type Settings } from '../../model/settings';
+import { defaultCalibration, type Calibration } from '../../schedule/calibration';
 import type { DailyLimits, DailyShare } from '../../schedule/dailyShare';
 import { getStudyDay, getStudyDayStart, type Moment } from '../../schedule/studyDay';
 import type { Reader } from '../storage/database';
 import { IS_ANSWER } from './conditions';
 import { queryRow } from './queries';
+import { CALIBRATION_KEY } from './storedCalibration';
 
 /** The counts are what is left of today's limits, across all wordbooks and devices. */
 export interface DailyAllowance extends DailyShare {
   limits: DailyLimits;
   scheduler: Settings['scheduler'];
+  calibration: Calibration;
 }
 
 /** Takes the two parameters that `getDayBounds` returns. */
@@ -22,10 +25,10 @@ export function getDayBounds(moment: Moment): [start: number, end: number] {
   return [getStudyDayStart(today, moment.zone), getStudyDayStart(today + 1, moment.zone)];
 }
 
-/** Reads the settings in the same statement, because this runs after every grade. */
+/** Reads the settings and the calibration in the same statement, because this runs after every grade. */
 export async function getDailyAllowance(reader: Reader): Promise<DailyAllowance> {
-  const { scheduler, newPerDay, reviewsPerDay, newCount, reviewCount } = await queryRow<
-    DailyShare & DailyLimits & Pick<Settings, 'scheduler'>
+  const { scheduler, calibrationJson, newPerDay, reviewsPerDay, newCount, reviewCount } = await queryRow<
+    DailyShare & DailyLimits & Pick<Settings, 'scheduler'> & { calibrationJson: string | null }
   >(
     reader,
     `WITH exempt_wordbooks AS (
@@ -34,6 +37,7 @@ export async function getDailyAllowance(reader: Reader): Promise<DailyAllowance>
      SELECT coalesce((SELECT scheduler FROM settings), ?) AS scheduler,
        coalesce((SELECT new_per_day FROM settings), ?) AS newPerDay,
        coalesce((SELECT reviews_per_day FROM settings), ?) AS reviewsPerDay,
+       (SELECT value FROM local_state WHERE key = '${CALIBRATION_KEY}') AS calibrationJson,
        ${NEW_ANSWER_COUNT} AS newCount, ${REVIEW_ANSWER_COUNT} AS reviewCount
      FROM review_logs WHERE ${IS_ANSWERED_TODAY} AND undone = 0
        AND (NOT EXISTS (SELECT 1 FROM exempt_wordbooks)
@@ -48,6 +52,7 @@ export async function getDailyAllowance(reader: Reader): Promise<DailyAllowance>
   );
   return {
     scheduler,
+    calibration: calibrationJson === null ? defaultCalibration : (JSON.parse(calibrationJson) as Calibration),
     limits: { newPerDay, reviewsPerDay },
     newCount: Math.max(0, newPerDay - newCount),
     reviewCount: Math.max(0, reviewsPerDay - reviewCount),

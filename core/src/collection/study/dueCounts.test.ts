@@ -8,6 +8,7 @@ import {
   createReviewSchedule,
   finishQueue,
   gradeNextCard,
+  openStudyFixture,
 } from '../../../../test/support/study';
 import { AGAIN, newSchedule } from '../../model/schedule';
 import { getStudyDay } from '../../schedule/studyDay';
@@ -20,9 +21,7 @@ import { getHomeCounts, getTomorrowCounts } from './dueCounts';
 let clock, collection, wordbookId;
 
 beforeEach(async () => {
-  clock = createTestClock();
-  collection = await openTestCollection({ clock });
-  wordbookId = await addTestWordbook(collection);
+  ({ clock, collection, wordbookId } = await openStudyFixture());
 });
 
 const addCards = (schedules) => addScheduledCards(collection, wordbookId, schedules);

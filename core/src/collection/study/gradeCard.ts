@@ -43,9 +43,9 @@ export async function saveReview(
 /** Returns false and writes nothing if `showing` is stale, as it is after its first grade. */
 export function gradeCard(
   transaction: Transaction,
-  { card, scheduler }: Pick<Showing, 'card' | 'scheduler'>,
+  { card, scheduler, calibration }: Omit<Showing, 'outcomes'>,
   answer: { grade: Grade; mode: QuestionMode; elapsedMs: number },
 ): Promise<boolean> {
-  const { schedule } = getOutcome(card, answer.grade, { moment: transaction.moment, scheduler });
+  const { schedule } = getOutcome(card, answer.grade, { moment: transaction.moment, scheduler, calibration });
   return saveReview(transaction, card, schedule, answer);
 }

@@ -1,12 +1,12 @@
 import { beforeEach, describe, expect, test } from 'vitest';
-import { createTestClock } from '../../../../test/support/clock';
-import { addTestWordbook, openTestCollection } from '../../../../test/support/collection';
+import { addTestWordbook } from '../../../../test/support/collection';
 import {
   addScheduledCards,
   createNewSchedules,
   createReviewSchedule,
   finishQueue,
   gradeNextCard,
+  openStudyFixture,
   readSchedule,
   readStudyState,
 } from '../../../../test/support/study';
@@ -20,9 +20,7 @@ import { startStudySession } from './studySession';
 let clock, collection, wordbookId;
 
 beforeEach(async () => {
-  clock = createTestClock();
-  collection = await openTestCollection({ clock });
-  wordbookId = await addTestWordbook(collection);
+  ({ clock, collection, wordbookId } = await openStudyFixture());
 });
 
 const addCards = (schedules) => addScheduledCards(collection, wordbookId, schedules);

@@ -1,7 +1,6 @@
 import type { Card } from '../../model/card';
 import type { Grade } from '../../model/schedule';
-import type { Settings } from '../../model/settings';
-import { getOutcomes, type Outcome } from '../../schedule/outcomes';
+import { getOutcomes, type Outcome, type SchedulingContext } from '../../schedule/outcomes';
 import type { Reader } from '../storage/database';
 import { getDailyAllowance } from './dailyAllowance';
 import type { DueCounts } from './dueCounts';
@@ -19,10 +18,9 @@ export type StudySession =
   { type: 'due'; wordbookId: string | null } | { type: 'selection'; cards: SelectedCard[] };
 
 /** One presentation of a card. */
-export interface Showing {
+export interface Showing extends Pick<SchedulingContext, 'scheduler' | 'calibration'> {
   card: Card;
   outcomes: Record<Grade, Outcome>;
-  scheduler: Settings['scheduler'];
 }
 
 export interface StudyState {
@@ -50,9 +48,7 @@ export async function getStudyState(reader: Reader, session: StudySession): Prom
       ? await getDueQueueHead(reader, session.wordbookId, allowance)
       : await getSelectionQueueHead(reader, session.cards);
   if (!card) return { showing: null, remaining };
-  const { scheduler } = allowance;
-  return {
-    showing: { card, scheduler, outcomes: getOutcomes(card, { moment: reader.moment, scheduler }) },
-    remaining,
-  };
+  const { scheduler, calibration } = allowance;
+  const outcomes = getOutcomes(card, { moment: reader.moment, scheduler, calibration });
+  return { showing: { card, outcomes, scheduler, calibration }, remaining };
 }
