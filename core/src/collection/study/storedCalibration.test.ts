@@ -4,6 +4,7 @@ import {
   createNewSchedules,
   finishQueue,
   gradeNextCard,
+  openStudyFixture,
   readSchedule,
   readStudyState,
 } from '../../../../test/support/study';
