@@ -77,8 +77,8 @@ export function createImportContent(
   assertRowCount(countPlanRows(plan));
   const tables = getIncludedTables(plan);
   const drafts = createDrafts(tables, zone);
-  const siblingSchedules = sumBy(tables.flatMap(getDataRows), (row) =>
-    countSiblingSchedules(row.ankiCards ?? []),
+  const siblingSchedules = sumBy(tables, ({ table }) =>
+    sumBy(table.rows, ({ ankiCards }) => (ankiCards ? countSiblingSchedules(ankiCards) : 0)),
   );
   return {
     fileName: plan.fileName,

@@ -33,7 +33,7 @@ async function restoreDeletableRows(
   return lostIds;
 }
 
-/** Deleting a tag removes its links, and undoing an import removes its cards' links. */
+/** Links a restored card or tag as in the backup, because deleting a tag removes its links. */
 function restoreLinks(transaction: Transaction, rows: Row[], restoredIds: Set<string>): Promise<void> {
   const links = rows.filter(
     ({ id, fields }) => fields.linked && id.split(':').some((part) => restoredIds.has(part)),

@@ -9,7 +9,9 @@ export async function createTagLinker(
   transaction: Transaction,
   drafts: readonly NormalizedDraft[],
 ): Promise<TagLinker> {
-  const names = [...new Set(drafts.flatMap((draft) => draft.tags))];
+  const nameSet = new Set<string>();
+  for (const { tags } of drafts) for (const name of tags) nameSet.add(name);
+  const names = [...nameSet];
   const ids = await ensureTags(transaction, names);
   const idsByName = new Map(names.map((name, index) => [name, ids[index]]));
   return (cardId, draft) => {

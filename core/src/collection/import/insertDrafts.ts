@@ -22,10 +22,17 @@ function createIdSequence(createId: () => string): () => string {
   };
 }
 
-/** Empties `logs`. Their ids are not kept as an operation, because `undoImport` finds them by card. */
-async function flushReviewLogs(transaction: Transaction, logs: NewRow<'reviewLog'>[]): Promise<void> {
+/**
+ * Records no operation, which would hold every id. `undoImport` finds the reviews by card, and the links
+ * of a deleted card have no effect.
+ */
+async function insertChildRows<Kind extends 'cardTag' | 'reviewLog'>(
+  transaction: Transaction,
+  kind: Kind,
+  rows: NewRow<Kind>[],
+): Promise<void> {
   const operationCount = transaction.operations.length;
-  await transaction.insert('reviewLog', logs.splice(0));
+  await transaction.insert(kind, rows);
   transaction.operations.length = operationCount;
 }
 
@@ -55,9 +62,8 @@ export async function insertDrafts(
       ankiGuid: draft.ankiGuid,
       restored: false,
       schedule: normalizeSchedule(schedule),
-      ...draft.text,
     };
-    cards.push({ id, fields });
+    cards.push({ id, fields: Object.assign(fields, draft.text) });
     for (const { tagId } of listLinks(id, draft)) {
       links.push({ id: toCardTagId(id, tagId), fields: { linked: true } });
     }
@@ -65,10 +71,10 @@ export async function insertDrafts(
       logs.push({ id: createLogId(), fields: { review: toImportedReview(review, id), undone: false } });
     }
     reviewCount += reviews.length;
-    if (logs.length >= REVIEWS_PER_BATCH) await flushReviewLogs(transaction, logs);
+    if (logs.length >= REVIEWS_PER_BATCH) await insertChildRows(transaction, 'reviewLog', logs.splice(0));
   }
-  await flushReviewLogs(transaction, logs);
   await transaction.insert('card', cards);
-  await transaction.insert('cardTag', links);
+  await insertChildRows(transaction, 'cardTag', links);
+  await insertChildRows(transaction, 'reviewLog', logs);
   return reviewCount;
 }

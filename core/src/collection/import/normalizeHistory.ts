@@ -1,6 +1,6 @@
 import { countSchema, timestampSchema } from '../../model/primitives';
 import type { Review } from '../../model/review';
-import { MAX_EASE, MAX_INTERVAL_DAYS, MIN_EASE, type Schedule } from '../../model/schedule';
+import { MAX_EASE, MAX_INTERVAL_DAYS, MIN_EASE, newSchedule, type Schedule } from '../../model/schedule';
 import { DAY_MS } from '../../schedule/studyDay';
 import type { DraftReview } from './cardDraft';
 
@@ -31,6 +31,7 @@ function clampStability(stability: number | null): number | null {
 }
 
 export function normalizeSchedule(schedule: Schedule): Schedule {
+  if (schedule === newSchedule) return schedule;
   return {
     state: schedule.state,
     step: clampCount(schedule.step),

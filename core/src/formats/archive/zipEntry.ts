@@ -9,8 +9,8 @@ import { findDataOffset, type ZipDirectory, type ZipEntry } from './zipDirectory
 const STORED = 0;
 const DEFLATED = 8;
 /** Deflate expands at most a thousandfold, so this also bounds the output of one step. */
-const INFLATE_STEP_BYTES = 16 * 1024;
-const READ_BYTES = 16 * INFLATE_STEP_BYTES;
+const INFLATE_STEP_BYTES = 32 * 1024;
+const READ_BYTES = 32 * INFLATE_STEP_BYTES;
 
 export type ChunkConsumer<Chunk> = (chunk: Chunk) => Promise<void> | void;
 
