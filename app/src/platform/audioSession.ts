@@ -1,6 +1,4 @@
-import { setAudioModeAsync } from 'expo-audio';
-
-/** Without this, an iPhone on silent speaks nothing and speech stops the learner's music. */
+/** Only iOS needs an audio mode for speech. On Android, setting one would switch the speakerphone on. */
 export function configureAudioSession(): Promise<void> {
-  return setAudioModeAsync({ playsInSilentMode: true, interruptionMode: 'mixWithOthers' });
+  return Promise.resolve();
 }

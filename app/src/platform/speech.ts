@@ -1,8 +1,10 @@
 import * as Speech from 'expo-speech';
+import { Platform } from 'react-native';
 import type { SpeechEngine } from '../services/speech';
 import { configureAudioSession } from './audioSession';
 
-const VOICE_LIST_TIMEOUT_MS = 1000;
+/** A browser without voices never answers. Android answers once its engine has started, which can be slow. */
+const VOICE_LIST_TIMEOUT_MS = Platform.OS === 'web' ? 1000 : 10_000;
 const VOICE_LIST_RETRY_DELAY_MS = 300;
 /** Apple's robotic and novelty voices ("Bells", "Zarvox") are no model of pronunciation. */
 const NOVELTY_VOICE = /eloquence|speech\.synthesis\.voice/;
@@ -11,7 +13,6 @@ function waitFor(durationMs: number): Promise<void> {
   return new Promise((resolve) => setTimeout(resolve, durationMs));
 }
 
-/** In a browser without voices the call never settles. */
 function requestVoices(): Promise<Speech.Voice[]> {
   return Promise.race([Speech.getAvailableVoicesAsync(), waitFor(VOICE_LIST_TIMEOUT_MS).then(() => [])]);
 }

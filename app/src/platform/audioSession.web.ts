@@ -1,4 +1,0 @@
-/** Browsers have no audio session. */
-export function configureAudioSession(): Promise<void> {
-  return Promise.resolve();
-}
