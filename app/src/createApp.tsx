@@ -1,3 +1,4 @@
+import './configureZod';
 import { ExpoRoot } from 'expo-router';
 import { AppProviders } from './AppProviders';
 import type { AppServices } from './services/appServices';

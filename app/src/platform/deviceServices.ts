@@ -11,8 +11,10 @@ import { createHttpTranslator } from '../services/translator';
 import { getApiUrl } from './apiUrl';
 import { applyAppearance } from './appearance';
 import { databases } from './databases';
+import { startErrorReporting } from './errorReporting';
 import { files } from './files';
 import { playHaptic } from './haptics';
+import { createInstallation } from './installation';
 import { deviceStorage, secureStorage } from './keyValueStores';
 import { createNetworkState } from './network';
 import { reminder } from './reminder';
@@ -23,6 +25,7 @@ import { guardPageUnload, subscribeToShortcuts } from './windowEvents';
 
 /** The real adapters. The entry point adds the `AuthProvider`. */
 export function createDeviceServices(): Omit<AppServices, 'authProvider'> {
+  const reportError = startErrorReporting();
   const sessionState = createSessionState(secureStorage);
   const api = createApiClient(createHttpClient(getApiUrl()), sessionState);
   const deviceLang = findLanguage(getLocales()[0].languageTag)?.tag ?? 'en';
@@ -35,6 +38,8 @@ export function createDeviceServices(): Omit<AppServices, 'authProvider'> {
     files,
     speech,
     reminder,
+    installation: createInstallation(),
+    reportError,
     subscribeToShortcuts,
     guardPageUnload,
     takeSharedText,

@@ -5,6 +5,7 @@ import type { ApiClient } from './apiClient';
 import type { AuthProvider } from './authProvider';
 import type { DatabaseProvider } from './databaseProvider';
 import type { FileService } from './files';
+import type { Installation } from './installation';
 import type { KeyValueStore } from './persistedState';
 import type { Preferences } from './preferences';
 import type { ReminderService } from './reminder';
@@ -23,6 +24,9 @@ export interface AppServices {
   files: FileService;
   speech: SpeechEngine;
   reminder: ReminderService | null;
+  installation: Installation;
+  /** Sends an anonymous report of an unexpected error. It never throws. */
+  reportError: (error: unknown) => void;
   /** Returns the text that another app has shared with this one, and clears it. */
   takeSharedText: () => string;
   playHaptic: (type: 'selection' | 'success' | 'error') => void;

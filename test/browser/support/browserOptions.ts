@@ -8,4 +8,6 @@ export const phoneContextOptions = {
   hasTouch: true,
   locale: 'en-US',
   timezoneId: 'UTC',
+  // `page.route` does not see the requests that a service worker answers.
+  serviceWorkers: 'block' as const,
 };

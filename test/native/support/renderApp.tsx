@@ -1,5 +1,5 @@
 import { randomUUID } from 'node:crypto';
-import { fireEvent, screen } from '@testing-library/react-native';
+import { act, fireEvent, screen } from '@testing-library/react-native';
 import { renderRouter } from 'expo-router/testing-library';
 import { AppProviders } from '../../../app/src/AppProviders';
 import { createDeviceServices } from '../../../app/src/platform/deviceServices';
@@ -16,12 +16,18 @@ jest.mock('expo-secure-store', () => ({ getItem: () => null, setItem: jest.fn() 
 jest.mock('expo-sqlite', () => ({}));
 jest.mock('expo-sqlite/kv-store', () => ({ Storage: { getItemSync: () => null, setItemSync: jest.fn() } }));
 
-export async function pressButton(name, role = 'button') {
-  fireEvent.press(await screen.findByRole(role, { name }));
+/** Lets promises and valtio's notifications update React inside `act`. */
+function flushMicrotasks() {
+  return act(async () => undefined);
 }
 
-/** Renders a fresh install with the phone's adapters, SQLite in Node and the fixed translator, and passes onboarding. */
-export async function renderApp(overrides = {}) {
+export async function pressButton(name, role = 'button') {
+  fireEvent.press(await screen.findByRole(role, { name }));
+  await flushMicrotasks();
+}
+
+/** Renders a fresh install with the phone's adapters, SQLite in Node and the fixed translator. */
+export async function launchApp(overrides = {}) {
   process.env.EXPO_PUBLIC_API_URL = 'http://api.invalid';
   const deviceServices = createDeviceServices();
   const services = {
@@ -36,5 +42,11 @@ export async function renderApp(overrides = {}) {
   renderRouter('app/src/app', {
     wrapper: ({ children }) => <AppProviders services={services}>{children}</AppProviders>,
   });
+  await flushMicrotasks();
+}
+
+/** Launches the app and passes onboarding. */
+export async function renderApp(overrides = {}) {
+  await launchApp(overrides);
   await pressButton('Start learning');
 }

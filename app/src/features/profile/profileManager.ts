@@ -13,11 +13,16 @@ export function startProfileManager(services: AppServices): { state: ProfileStat
   const store = proxy<{ state: ProfileState }>({ state: { status: 'opening' } });
   const { instanceLock } = services.databases;
 
+  function handleOpenFailure(error: unknown): void {
+    services.reportError(error);
+    store.state = ref({ status: 'failed', error });
+  }
+
   async function openCurrentProfile(): Promise<void> {
     try {
       store.state = ref({ status: 'ready', profile: { ...(await openProfile(services)), switchProfile } });
     } catch (error) {
-      store.state = ref({ status: 'failed', error });
+      handleOpenFailure(error);
     }
   }
 
@@ -43,9 +48,6 @@ export function startProfileManager(services: AppServices): { state: ProfileStat
     instanceLock?.onHandover(closeCurrentProfile);
   }
 
-  acquireInstanceLock().then(
-    openCurrentProfile,
-    (error: unknown) => (store.state = ref({ status: 'failed', error })),
-  );
+  acquireInstanceLock().then(openCurrentProfile, handleOpenFailure);
   return store;
 }

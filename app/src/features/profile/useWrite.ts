@@ -2,6 +2,7 @@ import { CollectionError } from '@flashcard/core/collection/errors';
 import type { Operation, Transaction } from '@flashcard/core/collection/storage/transaction';
 import { undoOperations } from '@flashcard/core/collection/undo';
 import { useTranslation } from 'react-i18next';
+import { useServices } from '../../services/appServices';
 import { showSnackbar } from '../../ui/Snackbar';
 import { showToast } from '../../ui/toast';
 import { useCollection } from './profileContext';
@@ -20,6 +21,7 @@ export type WriteOutcome<Result> =
 export function useWrite() {
   const { t } = useTranslation();
   const collection = useCollection();
+  const { reportError } = useServices();
 
   return async function runWrite<Result>(
     work: (transaction: Transaction) => Promise<Result>,
@@ -40,7 +42,9 @@ export function useWrite() {
       }
       return { isSaved: true, result, operations };
     } catch (error) {
-      const message = t(error instanceof CollectionError ? `errors.${error.code}` : 'errors.saveFailed');
+      const isRefusal = error instanceof CollectionError;
+      if (!isRefusal) reportError(error);
+      const message = t(isRefusal ? `errors.${error.code}` : 'errors.saveFailed');
       if (onError) onError(message);
       else showToast(message, 'error');
       return { isSaved: false };

@@ -9,6 +9,7 @@ import { Icon } from '../../ui/Icon';
 import { layoutStyles, Row } from '../../ui/Layout';
 import { Text } from '../../ui/Text';
 import { sizes, spacing, useTheme } from '../../ui/theme';
+import { UpdateBar } from './UpdateBar';
 
 const tabs = [
   { route: 'index', labelKey: 'home.title', icon: House },
@@ -28,6 +29,7 @@ function TabBar({ state, navigation, insets }: BottomTabBarProps) {
         { backgroundColor: colors.panel, borderColor: colors.border, paddingBottom: insets.bottom },
       ]}
     >
+      <UpdateBar />
       <Row role="tablist" style={layoutStyles.centeredColumn}>
         {tabs.map(({ route, labelKey, icon }) => {
           const isSelected = state.routes[state.index]?.name === route;

@@ -3,7 +3,7 @@ import { purgeTrash } from '@flashcard/core/collection/trash';
 import { getStudyDay, systemTimeZone } from '@flashcard/core/schedule/studyDay';
 import { useEffect } from 'react';
 import { AppState } from 'react-native';
-import { usePreferences } from '../../services/appServices';
+import { usePreferences, useServices } from '../../services/appServices';
 import { useProfile, useSettings } from '../profile/profileContext';
 
 const DAY_CHECK_INTERVAL_MS = 10_000;
@@ -17,6 +17,12 @@ export function useProfileMaintenance(): void {
   const [{ hasOnboarded }, updatePreferences] = usePreferences();
   const { collection, queryClient } = useProfile();
   const { nativeLang } = useSettings();
+  const { installation } = useServices();
+
+  // Firefox shows a permission prompt, which would make no sense before onboarding.
+  useEffect(() => {
+    if (hasOnboarded) installation.requestPersistentStorage();
+  }, [hasOnboarded, installation]);
 
   useEffect(() => {
     if (hasOnboarded) updatePreferences({ interfaceLang: nativeLang });

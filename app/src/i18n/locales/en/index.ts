@@ -5,6 +5,7 @@ import plan from './plan.json';
 import progress from './progress.json';
 import quickSort from './quickSort.json';
 import reminder from './reminder.json';
+import shell from './shell.json';
 import wordlists from './wordlists.json';
 
 export default {
@@ -16,4 +17,5 @@ export default {
   quickSort,
   progress,
   reminder,
+  shell,
 };
