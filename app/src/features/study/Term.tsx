@@ -1,11 +1,14 @@
 import { Column } from '../../ui/Layout';
 import { Text } from '../../ui/Text';
-import type { TextVariant } from '../../ui/theme';
+import { typography, type TextVariant } from '../../ui/theme';
 import { SpeakButton } from '../speech/SpeakButton';
 import type { Prompt } from './readStudyStep';
 
+/** Larger text would break an ordinary word across lines. */
+const MAX_FONT_SIZE = 44;
+
 function getVariantForLength(text: string): TextVariant {
-  if (text.length <= 13) return 'display';
+  if (text.length <= 11) return 'display';
   return text.length <= 40 ? 'title' : 'large';
 }
 
@@ -14,13 +17,14 @@ export function Term({
 }: {
   prompt: Pick<Prompt, 'card' | 'sourceLang' | 'utterance'>;
 }) {
+  const variant = getVariantForLength(card.term);
   return (
     <Column gap="md" style={{ alignItems: 'center' }}>
       <Text
         role="heading"
         aria-level={2}
-        variant={getVariantForLength(card.term)}
-        maxFontSizeMultiplier={1.5}
+        variant={variant}
+        maxFontSizeMultiplier={MAX_FONT_SIZE / typography[variant].fontSize}
         isBold
         align="center"
         lang={sourceLang}

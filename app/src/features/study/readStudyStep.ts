@@ -41,10 +41,14 @@ async function getStateKeeping(
   if (!shownCard || !state.showing || state.showing.card.id === shownCard.id) return state;
   const card = await findCard(reader, shownCard.id);
   if (!card || card.suspended || card.schedule.reps !== shownCard.schedule.reps) return state;
-  const { scheduler } = state.showing;
+  const { scheduler, calibration } = state.showing;
   return {
     ...state,
-    showing: { card, scheduler, outcomes: getOutcomes(card, { moment: reader.moment, scheduler }) },
+    showing: {
+      ...state.showing,
+      card,
+      outcomes: getOutcomes(card, { moment: reader.moment, scheduler, calibration }),
+    },
   };
 }
 
