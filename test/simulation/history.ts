@@ -68,7 +68,8 @@ export function recordCommand(
       rowHistory.writesByField.set(field, [...(rowHistory.writesByField.get(field) ?? []), write]);
     }
     if (!isDeepStrictEqual(row.deletedStamps, previousRow?.deletedStamps ?? null)) {
-      rowHistory.deletions.push({ snapshot: after, isEffective: !row.isLive });
+      const isRestored = row.isLive && !isDeepStrictEqual(row.stamps, previousRow?.stamps);
+      rowHistory.deletions.push({ snapshot: after, isEffective: !isRestored });
     }
     if (Object.keys(row.fields).length < Object.keys(previousRow?.fields ?? {}).length)
       rowHistory.isPurged = true;

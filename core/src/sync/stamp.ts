@@ -14,8 +14,10 @@ export function getStampTime(stamp: Stamp): number {
   return parseInt(stamp.slice(0, TIME_WIDTH), TIME_RADIX);
 }
 
+/** Ignores `deletedAt`, so that a deletion made with a fast clock does not skew the stamps of later edits. */
 export function getHighestStamp(row: { stamps: Stamps; deletedStamps: Stamps | null }): Stamp {
-  const stamps = Object.values(row.stamps).concat(Object.values(row.deletedStamps ?? {}));
+  const stamps = Object.values(row.stamps);
+  if (row.deletedStamps) stamps.push(...Object.values({ ...row.deletedStamps, deletedAt: LOWEST_STAMP }));
   return stamps.reduce((highest, stamp) => (stamp > highest ? stamp : highest), LOWEST_STAMP);
 }
 

@@ -1,6 +1,7 @@
+import { updateSettings } from '@flashcard/core/collection/settings';
+import { initialPosition } from '@flashcard/core/sync/protocol';
 import { sql } from 'kysely';
 import { afterAll, expect, test } from 'vitest';
-import { updateSettings } from '@flashcard/core/collection/settings';
 import { seedCollection } from '../../../bench/support/seedCollection';
 import { createTestClock } from '../../../test/support/clock';
 import { createTestDatabase } from '../../../test/support/postgres';
@@ -8,7 +9,6 @@ import { createTestServer, signInUser } from '../../../test/support/server';
 import { openSyncDevice } from '../../../test/support/syncDevice';
 import { createCardRow } from '../../../test/support/syncRows';
 import { syncTableNames } from '../../../test/support/syncServer';
-import { initialPosition } from '@flashcard/core/sync/protocol';
 import { createPostgresStores } from '../stores';
 
 const { database, drop } = await createTestDatabase();

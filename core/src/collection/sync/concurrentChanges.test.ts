@@ -117,6 +117,17 @@ describe('deletions', () => {
     await expectOnAllDevices(readTerms, ['abate']);
   });
 
+  test('a deletion made with a fast clock does not reorder later edits', async () => {
+    phone.clock.skewMs = HOUR_MS;
+    await phone.write((transaction) => deleteCards(transaction, [cardId]));
+    await syncInOrder(phone, tablet);
+    await editCard(phone, cardId, { meaning: 'first' });
+    await editCard(phone, cardId, { meaning: 'second' });
+    clock.time += MINUTE_MS;
+    await editCard(tablet, cardId, { meaning: 'last' });
+    await expectOnAllDevices(readSharedCard, { meaning: 'last' });
+  });
+
   test('a deleted tag returns if another device used it', async () => {
     const tagId = await tagCard(phone, cardId, 'verbs');
     await syncInOrder(phone, tablet);

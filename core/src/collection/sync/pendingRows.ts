@@ -1,15 +1,15 @@
+import { groupBy } from '../../model/arrays';
 import { toPushedRow } from '../../sync/merge';
 import { MAX_BATCH_LENGTH } from '../../sync/protocol';
 import { rowKinds, type RowKind } from '../../sync/row';
 import { tables } from '../../sync/tables';
 import { encodeWireRow, type WireRow } from '../../sync/wireRow';
-import { groupBy } from '../../model/arrays';
 import { queryCount, type Reader } from '../storage/database';
 import { selectRows } from '../storage/rowStore';
 import type { Transaction } from '../storage/transaction';
 import { clearRejections } from './rejectedRows';
 
-/** Bounds the rows that are read in vain when long rows fill a batch early. */
+/** Bounds the unused rows that are read when long rows fill a batch early. */
 const ROWS_PER_QUERY = 250;
 
 // A deleted wordbook or tag goes last. Otherwise another device could receive it before the deletion
