@@ -93,10 +93,10 @@ export function parseColumnName(label: string): ColumnName {
     .filter(({ keys }) => keys.some(isMentioned))
     .map((entry) => entry.role);
   const wholeLanguage = parseLanguageCell(name);
-  if (wholeLanguage && (!role || role === 'term'))
-    return { role: undefined, language: wholeLanguage, isExact: true };
-
-  const language = words.map(parseLanguageCell).find(Boolean);
+  const language = wholeLanguage ?? words.map(parseLanguageCell).find(Boolean);
+  // "English word" says no more than "English": either side of the card may be called that.
+  if (role === 'term' ? language : !role && wholeLanguage)
+    return { role: undefined, language, isExact: true };
   if (role !== 'example') return { role, language, isExact: false };
   if (otherRoles.includes('phonetic')) return { role: 'ignored', language, isExact: false };
   return { role: otherRoles.includes('meaning') ? 'exampleTranslation' : role, language, isExact: false };

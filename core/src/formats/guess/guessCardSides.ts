@@ -70,18 +70,30 @@ function isStandaloneReading(column: Column, columns: Column[]): boolean {
   );
 }
 
+function repeatsEarlierName({ name, index }: Column, columns: Column[]): boolean {
+  return name !== '' && columns.some((column) => column.name === name && column.index < index);
+}
+
+/** Evidence from the other columns: a term has a reading, and is neither an example nor a definition. */
+function scoreTermContext(column: Column, columns: Column[]): number {
+  const others = columns.filter((other) => other !== column);
+  if (repeatsEarlierName(column, columns)) return -3;
+  if (others.some((other) => other.role === 'term' && isExampleOf(column, other))) return -3;
+  if (hasDictionaryLabels(column)) return -2;
+  // Of two columns, the first is the term however long it is.
+  if (others.filter(({ kind }) => kind === 'text').length < 2) return 0;
+  if (column.meanLength > MAX_TERM_MEAN_LENGTH) return -2;
+  return others.some((other) => other.role !== 'meaning' && isReadingOf(other, column)) ? 1 : 0;
+}
+
 export function guessTermColumn(columns: Column[], nativeLang: string | null): Column | undefined {
-  const hasReading = (term: Column) =>
-    columns.some((column) => column !== term && column.role !== 'meaning' && isReadingOf(column, term));
-  const isPair = columns.filter(({ kind }) => kind === 'text').length <= 2;
   return findMaxBy(
     columns,
     (column) =>
       (isStandaloneReading(column, columns) ? 5.5 : scoreName(column, 'term')) +
-      scoreContent(column) -
-      scoreAsOwnLanguage(column, nativeLang) +
-      (!isPair && hasReading(column) ? 1 : 0) +
-      (hasDictionaryLabels(column) || (!isPair && column.meanLength > MAX_TERM_MEAN_LENGTH) ? -2 : 0),
+      scoreContent(column) +
+      scoreTermContext(column, columns) -
+      scoreAsOwnLanguage(column, nativeLang),
   );
 }
 

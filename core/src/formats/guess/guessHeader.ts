@@ -6,6 +6,8 @@ import { findMode, getShare } from './statistics';
 
 const BODY_SAMPLE_SIZE = 50;
 const MAX_NAME_LENGTH = 40;
+/** These mark a header without saying what their column holds. */
+const GENERIC_NAME = /^(name|item|entry|concept|verb|infinitive|source|original|target|foreign|native)$/i;
 
 /** Counts the cells that are unlike the values below them: text above numbers, or another script. */
 function countContrastingCells(cells: string[], body: SourceRow[]): number {
@@ -41,7 +43,10 @@ function isHeaderRow({ cells }: SourceRow, body: SourceRow[]): boolean {
     ({ role }) => role === undefined || role === 'term' || role === 'meaning',
   );
   const isWellKnown = exactNames.length > 0 || knownNames.length === names.length;
-  return (namesCardSide && isWellKnown ? knownCount : 0) + countContrastingCells(cells, body) >= 2;
+  const genericCount = labels.slice(0, 2).filter((label) => GENERIC_NAME.test(label)).length;
+  return (
+    (namesCardSide && isWellKnown ? knownCount : 0) + genericCount + countContrastingCells(cells, body) >= 2
+  );
 }
 
 /** Finds the header row and the title above it. A title has fewer cells than the table below it. */

@@ -21,6 +21,9 @@ describe('header and title', () => {
     ['My list\n\nsol,sun\nmar,sea', 1, false],
     ['word,meaning\nword1,meaning1\nword2,meaning2', 0, true],
     ['word1,meaning1\nword2,meaning2', 0, false],
+    ['Verb,Meaning\nir,go', 0, true],
+    ['Source,Target\nir,go', 0, true],
+    ['name,nombre\nsun,sol', 0, false],
     ['word,Wort\nhouse,Haus', 0, false],
     ['back,dos\nhand,main', 0, false],
     ['English,英語\ncat,猫', 0, false],
@@ -46,6 +49,12 @@ describe('roles from names', () => {
       'term meaning ignored example exampleTranslation',
     ],
     ['fr,ja,furigana,romaji\nlivre,本,ほん,hon', 'meaning term phonetic ignored'],
+    [
+      '日本語,English,例文,English\n締切,n. deadline,締切はいつ？,When is it due?',
+      'term meaning example exampleTranslation',
+    ],
+    ['Spanish Word,English Word\nperro,dog', 'term meaning'],
+    ['Vocabulary-Kanji,Vocabulary-English,Expression\n一つ,one,それを一つください。', 'term meaning example'],
     ['hiragana,english\nあう,to meet', 'term meaning'],
     [
       'date,word,level,confusable\n2020-12-12,conform,3,deform\n2020-12-13,weird,3,\n2020-12-14,vow,2,',
@@ -85,6 +94,7 @@ describe('wordbook languages', () => {
     ['allemand;francais\nTag;jour', 'de', 'fr'],
     ['猫,ねこ,cat\n犬,いぬ,dog', 'ja', 'en'],
     ['lucky,a.幸运的\nmain,a.主要的', 'auto', 'zh-Hans'],
+    ['单词表\nlucky\nluggage', 'auto', 'en'],
     ['고양이,кошка\n개,собака', 'ko', 'ru'],
   ])('%j is %s to %s', async (content, sourceLang, targetLang) => {
     const form = guessWordbookForm(await createPlan(content), {

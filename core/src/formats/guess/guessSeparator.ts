@@ -5,7 +5,7 @@ import { findMaxBy, findMode, getShare } from './statistics';
 /** Separators that go with CSV quoting. The earlier one wins a tie. */
 export const tableSeparators = ['\t', ';', '|', ','];
 /** Separators of lists typed as term and definition. */
-export const pairSeparators = [' - ', ' – ', ' — ', '=', ':', '：', '，'];
+const pairSeparators = [' - ', ' – ', ' — ', '=', ':', '：', '，'];
 
 /** A run such as `/////` or `::`, which people choose in Quizlet because no card contains it. */
 const CUSTOM_SEPARATOR = /(?<=[^\n/\\|#*@~$%^&+=:;_<>-])([/\\|#*@~$%^&+=:;_<>-]{2,})/g;

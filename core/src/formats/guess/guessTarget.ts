@@ -9,7 +9,7 @@ import type { Settings } from '../../model/settings';
 import type { Wordbook, WordbookForm } from '../../model/wordbook';
 import { getIncludedTables, listDeckNames, type ImportPlan } from '../importPlan';
 import type { ColumnRole } from '../source';
-import type { ColumnContent } from './columnContent';
+import { detectScript, type ColumnContent } from './columnContent';
 import { describeColumns } from './guessLayout';
 import { parseLanguageCell } from './languageNames';
 import { findMaxBy, findMode } from './statistics';
@@ -43,7 +43,10 @@ function detectColumnLanguage(
     const values = [...column.filledValues, ...(readings?.filledValues ?? [])];
     if (values.some((value) => KANA.test(value))) return 'ja';
   }
-  const text = column.filledValues.join(' ').slice(0, DETECTION_SAMPLE_LENGTH);
+  const text = column.filledValues
+    .filter((value) => detectScript([value]) === column.script)
+    .join(' ')
+    .slice(0, DETECTION_SAMPLE_LENGTH);
   // Latin letters among another script are labels such as "adj.".
   const ownText = column.script === 'latin' ? text : text.replace(/[a-z]/gi, '');
   return resolveSourceLanguage(ownText, AUTO_LANGUAGE, [defaultTag, ...SCRIPT_DEFAULT_TAGS]);

@@ -51,7 +51,8 @@ export async function readText(
   const decodedText = decodeText(bytes, options.encoding)
     .replace(/\r+\n?/g, '\n')
     .replace(/[\ufeff\0]/g, '');
-  const text = decodedText.replace(/^\s*[`|]/.test(decodedText) ? MARKDOWN_LINE : EXCEL_SEPARATOR_LINE, '');
+  const isMarkdown = /^\s*[`|]/.test(decodedText);
+  const text = decodedText.replace(isMarkdown ? MARKDOWN_LINE : EXCEL_SEPARATOR_LINE, '');
   const ankiHeader = parseAnkiHeader(text);
   const sample = text.slice(0, SAMPLE_LENGTH);
   if (!/[^\s,;|"]/.test(text)) throw new FormatError('empty', 'The text has only separators');
