@@ -8,6 +8,7 @@ import { describe, expect, onTestFinished, test } from 'vitest';
 import { ephemeralEntry, startScriptedModel } from '../../../test/support/scriptedModel';
 import { createCapturingLogger, createTestServer, signInGuest } from '../../../test/support/server';
 import { configSchema } from '../config';
+import { openDictionaries } from '../lookup/dictionaries/openDictionaries';
 
 async function sendAsGuest(server: FastifyInstance, url: string, body?: object) {
   const { headers } = await signInGuest(server);
@@ -146,6 +147,21 @@ describe('words from a text', () => {
     expect(words).toMatchObject([{ headword: 'clandestine' }]);
     expect(readLog()).not.toContain('clandestine');
     expect(model.requests).toEqual([]);
+  });
+
+  test('a text is refused while too many others wait', async () => {
+    const stalledDictionaries = { ...(await openDictionaries()), lookUp: () => new Promise<never>(() => {}) };
+    const server = await createTestServer({ dictionaries: stalledDictionaries });
+    const { headers } = await signInGuest(server);
+    const responses = Array.from({ length: 60 }, () =>
+      server.inject({
+        method: 'POST',
+        url: '/wordlists/from-text',
+        headers,
+        body: { ...request, text: 'glacier' },
+      }),
+    );
+    expect((await Promise.race(responses)).statusCode).toBe(503);
   });
 
   test.each([

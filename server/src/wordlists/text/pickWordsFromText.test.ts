@@ -90,4 +90,10 @@ describe('other languages', () => {
   ])('%s is segmented into words, without names and numbers', async (sourceLang, text, expected) => {
     expect((await pickHeadwords(text, { sourceLang })).sort()).toEqual(expected);
   });
+
+  test('everyday French words with diacritics are below the intermediate level', async () => {
+    expect(await pickHeadwords('Sa mère a déjà un problème de fougère.', { sourceLang: 'fr' })).toEqual([
+      'fougère',
+    ]);
+  });
 });
