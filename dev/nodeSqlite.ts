@@ -16,7 +16,11 @@ export function openNodeDatabase(path = ':memory:'): SqlDatabase {
       statements.set(sql, statement);
       return statement.all(...parameters) as Result[];
     },
-    close: async () => database.close(),
+    async close() {
+      // The binding releases the file only once every statement has been garbage-collected.
+      statements.clear();
+      database.close();
+    },
   };
 }
 
