@@ -9,7 +9,7 @@ export interface AnkiCard {
   questionColumns: number[];
   deck: string;
   suspended: boolean;
-  /** The place of a new card in the study order. */
+  /** The index of a new card in the study order. */
   position: number | undefined;
   schedule: Schedule;
   /** `RevlogRecord[]` in chronological order. JSON takes a fraction of the memory of the parsed arrays. */

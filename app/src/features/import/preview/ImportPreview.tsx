@@ -75,10 +75,18 @@ export function ImportPreview({
     return (
       <Screen
         title={t('import.title')}
-        footer={<Button variant="secondary" label={t('common.cancel')} onPress={cancelImport} />}
+        footer={
+          <Button
+            variant="secondary"
+            label={t('common.cancel')}
+            isDisabled={progress === 1}
+            onPress={cancelImport}
+          />
+        }
       >
-        <EmptyState icon={FileUp} title={t('import.importing')} message={plan.fileName} />
-        <ProgressBar label={t('import.importing')} fraction={progress} />
+        <EmptyState icon={FileUp} title={t('import.importing')} message={plan.fileName}>
+          <ProgressBar label={t('import.importing')} fraction={progress} />
+        </EmptyState>
       </Screen>
     );
   }
