@@ -1,7 +1,7 @@
 import { resolve } from 'node:path';
 import { parseArgs } from 'node:util';
 import { FormatError } from '@flashcard/core/formats/formatError';
-import messages from '../app/src/i18n/locales/en/import.json';
+import messages from '../app/src/i18n/locales/en.json';
 import { importFile } from './importFile';
 import { openNodeFile } from './nodeFiles';
 import { openNodeCollection } from './nodeSqlite';
@@ -34,7 +34,7 @@ async function runCommand(): Promise<object> {
 }
 
 function describeError(error: unknown): string {
-  if (error instanceof FormatError) return messages.errors[error.code];
+  if (error instanceof FormatError) return messages.import.errors[error.code];
   return error instanceof Error ? error.message : String(error);
 }
 

@@ -1,6 +1,7 @@
 import 'intl-pluralrules';
 import { createInstance, type i18n as I18n } from 'i18next';
-import english from './locales/en';
+import { localeLoaders } from './localeLoaders';
+import english from './locales/en.json';
 
 declare module 'i18next' {
   interface CustomTypeOptions {
@@ -20,8 +21,6 @@ export function createI18n(): I18n {
   });
   return i18n;
 }
-
-const localeLoaders: Record<string, () => Promise<{ default: object }>> = {};
 
 /** Falls back to English for a language without a translation. */
 export async function setInterfaceLanguage(i18n: I18n, languageTag: string): Promise<void> {
