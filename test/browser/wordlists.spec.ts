@@ -57,6 +57,16 @@ test('the catalogue is searched by name, level and language', async ({ page }) =
   await expect(getButton(page, /Unofficial list/)).toHaveText([/^HSK 1–2/]);
 });
 
+test('an added list is studied offline', async ({ page, context }) => {
+  await openApp(page, '/new/list/law');
+  await clickButton(page, /^Add \d+ words/);
+  await context.setOffline(true);
+  await clickButton(page, 'Start studying');
+  await clickButton(page, 'Show answer');
+
+  await expect(getText(page, 'an agreement that the law will enforce')).toBeVisible();
+});
+
 test('adding a list can be undone', async ({ page }) => {
   await openApp(page, '/new/list/law');
   await clickButton(page, /^Add \d+ words/);
