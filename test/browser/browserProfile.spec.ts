@@ -75,9 +75,15 @@ test('persistent storage is requested after onboarding', async ({ page }) => {
   await expect.poll(() => requestCount).toBe(1);
 });
 
-test('a database that will not open is never erased', async ({ page }) => {
-  await openApp(page);
-  await saveWord(page, 'ephemeral');
+test('a database that will not open is never erased', async ({ page, context }) => {
+  const firstTab = await context.newPage();
+  await openApp(firstTab);
+  await saveWord(firstTab, 'ephemeral');
+  // A handover closes the database, which moves its write-ahead log into the main file.
+  await page.goto('/');
+  await clickButton(page, 'Use it here');
+  await expect(getButton(firstTab, 'Use it here')).toBeVisible();
+  await firstTab.close();
   await replaceInStoredFiles(page, SQLITE_SIGNATURE, CORRUPT_SIGNATURE);
 
   await page.goto('/');

@@ -13,7 +13,7 @@ import { buildServiceWorker } from './support/exportWebApp';
 import { expect } from './support/fixtures';
 import { test } from './support/productionFixtures';
 
-const NEW_HASH = 'f'.repeat(32);
+const NEW_HASH_SUFFIX = 'ffffffff';
 
 test.use({ serviceWorkers: 'allow' });
 
@@ -30,7 +30,7 @@ async function clearHttpCache(page) {
 
 /** Gives every bundle a new name and deletes the old ones, as a release does. Waits for the download. */
 async function deployNewVersion(page, webAppDirectory) {
-  const renameBundles = (text) => text.replaceAll(/[0-9a-f]{32}(?=\.js)/g, NEW_HASH);
+  const renameBundles = (text) => text.replaceAll(/[0-9a-f]{8}(?=\.js)/g, NEW_HASH_SUFFIX);
   const paths = await readdir(webAppDirectory, { recursive: true });
   for (const path of paths.filter((name) => /\.(js|html)$/.test(name))) {
     const content = await readFile(join(webAppDirectory, path), 'utf8');
@@ -52,7 +52,7 @@ async function expectBackupToDownload(page) {
 }
 
 function getNewScripts(page) {
-  return page.locator(`script[src*="${NEW_HASH}"]`);
+  return page.locator(`script[src*="${NEW_HASH_SUFFIX}"]`);
 }
 
 test('the app starts without violating its Content Security Policy', async ({ page }) => {

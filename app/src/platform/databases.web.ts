@@ -1,4 +1,4 @@
-import { deleteDatabaseAsync, openDatabaseAsync } from 'expo-sqlite';
+import { deleteDatabaseAsync, openDatabaseAsync, type SQLiteDatabase } from 'expo-sqlite';
 import type { DatabaseProvider, InstanceLock } from '../services/databaseProvider';
 import { toSqlDatabase } from './sqlite';
 
@@ -27,12 +27,22 @@ const instanceLock: InstanceLock = {
   },
 };
 
+/**
+ * expo-sqlite has a pool of six files for databases and their logs. A new database that found no file for
+ * its log is still empty, and is deleted because it occupies the file that the others need for theirs.
+ */
+async function closeDatabase(database: SQLiteDatabase, name: string): Promise<void> {
+  const size = await database.getFirstAsync<{ page_count: number }>('PRAGMA page_count').catch(() => null);
+  await database.closeAsync();
+  if (size?.page_count === 0) await deleteDatabaseAsync(name);
+}
+
 export const databases: DatabaseProvider = {
   async openDatabase(name) {
     const database = await openDatabaseAsync(name);
     // The browser's file system has no shared memory, so WAL works only with exclusive locking.
     await database.execAsync('PRAGMA locking_mode = EXCLUSIVE');
-    return toSqlDatabase(database);
+    return { ...toSqlDatabase(database), close: () => closeDatabase(database, name) };
   },
   deleteDatabase: deleteDatabaseAsync,
   instanceLock,
