@@ -1,5 +1,4 @@
 import { limits } from '../model/limits';
-import { createTimeSlicer } from '../model/timeSlices';
 import type { ExamPlan } from '../model/wordbook';
 import type { DailyShare } from './dailyShare';
 import { forecastPlan, type Forecast, type ForecastInputs } from './forecast';
@@ -36,11 +35,10 @@ function isSufficient({ recall, uncoveredCount }: Forecast): boolean {
 
 type Forecaster = (changes: Partial<ExamPlan>) => Promise<Forecast>;
 
-/** Forecasts variants of `plan` in time slices, so that a search does not block the interface. */
+/** Forecasts each variant of `plan` in its own task, so that a search does not block the interface. */
 function createForecaster(inputs: ForecastInputs, plan: ExamPlan): Forecaster {
-  const yieldIfDue = createTimeSlicer();
   return async (changes) => {
-    await yieldIfDue();
+    await new Promise((resolve) => setTimeout(resolve, 0));
     return forecastPlan(inputs, { ...plan, ...changes });
   };
 }
