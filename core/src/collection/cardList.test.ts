@@ -1,7 +1,8 @@
 import { beforeEach, expect, test } from 'vitest';
 import { addTestCard, addTestWordbook, openTestCollection } from '../../../test/support/collection';
 import { CARD_PAGE_SIZE, listCards } from './cardList';
-import { ensureTags, setTagLinks } from './tags';
+import { createCardFields } from './cards';
+import { ensureTags, setCardsTagged, setTagLinks } from './tags';
 
 let collection;
 let wordbookId;
@@ -16,6 +17,17 @@ async function listTerms(filter, offset = 0) {
   return cards.map((card) => card.term);
 }
 
+/** Each card's id is its term. */
+function insertCards(terms) {
+  const cards = terms.map((term, position) => ({
+    id: term,
+    fields: createCardFields({ wordbookId, term, position }, 0),
+  }));
+  return collection.write((transaction) => transaction.insert('card', cards));
+}
+
+const createTerms = (prefix, length) => Array.from({ length }, (_, index) => `${prefix}${index}`);
+
 test.each([
   ['cafe', { term: 'Café' }],
   ['nihao', { term: '你好', phonetic: 'nǐ hǎo' }],
@@ -25,6 +37,9 @@ test.each([
   ['كتب', { term: 'كَتَبَ' }],
   ['short time', { term: 'ephemeral', meaning: 'lasting a short time' }],
   ['%', { term: '100%' }],
+  ['*', { term: 'a*' }],
+  ['?', { term: 'why?' }],
+  ['[n]', { term: 'cat [n]' }],
 ])('the search %s finds only %o', async (searchText, card) => {
   await addTestCard(collection, { wordbookId, ...card });
   await addTestCard(collection, { wordbookId, term: 'unrelated' });
@@ -38,6 +53,20 @@ test('ranks an exact term, then a prefix, then a meaning', async () => {
   await addTestCard(collection, { wordbookId, term: 'cat' });
 
   expect(await listTerms({ searchText: 'cat' })).toEqual(['cat', 'category', 'neko']);
+});
+
+test('pages of a one-letter search continue from the prefix matches to the others', async () => {
+  const terms = [...createTerms('c', CARD_PAGE_SIZE + 3), ...createTerms('ac', 3)];
+  await insertCards(terms);
+
+  const filter = { searchText: 'c' };
+  expect([...(await listTerms(filter)), ...(await listTerms(filter, CARD_PAGE_SIZE))]).toEqual(terms);
+});
+
+test("a search text past SQLite's pattern limit finds nothing", async () => {
+  await insertCards(['語']);
+
+  expect(await listTerms({ searchText: '語'.repeat(60_000) })).toEqual([]);
 });
 
 test('searches all wordbooks when wordbookId is null', async () => {
@@ -57,6 +86,18 @@ test('filters by tag', async () => {
   await collection.write((transaction) => setTagLinks(transaction, [{ cardId, tagId }], true));
 
   expect(await listTerms({ tagId })).toEqual(['tagged']);
+});
+
+test('filters by a tag that thousands of cards have', async () => {
+  const terms = createTerms('tagged', 2500);
+  await insertCards(['never tagged', 'untagged', ...terms]);
+  await collection.write(async (transaction) => {
+    await setCardsTagged(transaction, ['untagged', ...terms], ['medical'], true);
+    await setCardsTagged(transaction, ['untagged'], ['medical'], false);
+  });
+  const [tagId] = await collection.write((transaction) => ensureTags(transaction, ['medical']));
+
+  expect(await listTerms({ tagId })).toEqual(terms.slice(0, CARD_PAGE_SIZE));
 });
 
 test('returns consecutive pages in position order', async () => {

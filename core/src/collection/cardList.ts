@@ -1,13 +1,26 @@
 import { HARD_CARD_LAPSES, type CardState } from '../model/schedule';
-import { toSearchKey } from '../model/text';
+import { toSearchKey, truncateText } from '../model/text';
 import { getStudyDay } from '../schedule/studyDay';
-import type { Reader, SqlValue } from './storage/database';
+import { queryCount, type Reader, type SqlValue } from './storage/database';
+import { queryValues } from './storage/queryValues';
 
 export const CARD_PAGE_SIZE = 50;
 const MEANING_PREVIEW_LENGTH = 160;
 
 /** Matches cards in live wordbooks. Sync can deliver a card before its wordbook, and it is hidden until then. */
 export const IN_LIVE_WORDBOOK = 'wordbook_id IN (SELECT id FROM wordbooks WHERE deleted_at IS NULL)';
+
+/** Above this, testing cards until a page is full is faster than collecting every card of the tag. */
+const MAX_COLLECTED_CARD_COUNT = 2000;
+/** A key this short can match most cards, and ranking them all takes longer than the scan. */
+const MAX_SHORT_KEY_LENGTH = 2;
+/** Longer than any searchable field, and within SQLite's limit of 50,000 bytes for a pattern. */
+const MAX_KEY_LENGTH = 10_000;
+const HIGHEST_CHARACTER = '\u{10ffff}';
+
+/** Takes a JSON array of rowids and keeps its order. */
+const LISTED_CARDS =
+  'json_each(?) AS list CROSS JOIN cards AS card ON card.rowid = list.value ORDER BY list.rowid';
 
 export interface CardFilter {
   /** Null for all wordbooks. */
@@ -45,27 +58,66 @@ type CardRecord = Pick<
   tagIds: string | null;
 };
 
-/** The `FROM`, `WHERE` and `ORDER BY` clauses that select the filter's cards. */
-function buildFilterClauses({ wordbookId, tagId, searchText = '' }: CardFilter): {
-  sql: string;
-  parameters: SqlValue[];
-} {
-  const conditions = ['deleted_at IS NULL', wordbookId ? 'wordbook_id = ?' : IN_LIVE_WORDBOOK];
-  const parameters: SqlValue[] = wordbookId ? [wordbookId] : [];
-  const ordering = ['created_at DESC', 'position'];
-  if (tagId) {
-    conditions.push(`rowid IN (SELECT tagged.rowid FROM card_tags CROSS JOIN cards AS tagged ON tagged.id = card_id
-                               WHERE linked = 1 AND tag_id = ?)`);
-    parameters.push(tagId);
+type SqlFragment = [sql: string, ...parameters: SqlValue[]];
+
+async function buildTagCondition(reader: Reader, tagId: string): Promise<SqlFragment> {
+  const cardCount = await queryCount(
+    reader,
+    'SELECT sum(card_count) AS count FROM tag_counts WHERE tag_id = ?',
+    [tagId],
+  );
+  const sql =
+    cardCount > MAX_COLLECTED_CARD_COUNT
+      ? "(SELECT linked FROM card_tags WHERE id = cards.id || ':' || ?)"
+      : `rowid IN (SELECT tagged.rowid FROM card_tags CROSS JOIN cards AS tagged ON tagged.id = card_id
+                   WHERE linked = 1 AND tag_id = ?)`;
+  return [sql, tagId];
+}
+
+/** GLOB scans faster than `instr`. Brackets escape its wildcards. */
+function buildSearchCondition(searchKey: string): SqlFragment {
+  return ['search_text GLOB ?', `*${searchKey.replace(/[*?[]/g, '[$&]')}*`];
+}
+
+/** The term is the first line of search_text, so an exact term ranks first, then a prefix, then the rest. */
+function buildOrdering(searchKey: string): SqlFragment {
+  if (searchKey === '') return ['created_at DESC, position'];
+  return ['instr(search_text, ?), instr(search_text, char(10)), created_at DESC, position', searchKey];
+}
+
+/** The rowids of the filter's cards in list order. A negative `limit` selects them all. */
+async function findCardRowIds(
+  reader: Reader,
+  { wordbookId, tagId, searchText = '' }: CardFilter,
+  { limit, offset } = { limit: -1, offset: 0 },
+): Promise<number[]> {
+  const searchKey = truncateText(toSearchKey(searchText), MAX_KEY_LENGTH);
+  const scope: SqlFragment[] = [
+    ['deleted_at IS NULL'],
+    wordbookId ? ['wordbook_id = ?', wordbookId] : [IN_LIVE_WORDBOOK],
+  ];
+  if (tagId) scope.push(await buildTagCondition(reader, tagId));
+
+  function selectRowIds(conditions: SqlFragment[]): Promise<number[]> {
+    const [ordering, ...orderingParameters] = buildOrdering(searchKey);
+    return queryValues(
+      reader,
+      `SELECT rowid AS value FROM cards WHERE ${conditions.map(([sql]) => sql).join(' AND ')}
+       ORDER BY ${ordering} LIMIT ? OFFSET ?`,
+      [...conditions.flatMap(([, ...parameters]) => parameters), ...orderingParameters, limit, offset],
+    );
   }
-  const searchKey = toSearchKey(searchText);
-  if (searchKey !== '') {
-    conditions.push('instr(search_text, ?) > 0');
-    // The term is the first line of search_text, so this ranks an exact term, then a prefix, then the rest.
-    ordering.unshift('instr(search_text, ?)', 'instr(search_text, char(10))');
-    parameters.push(searchKey, searchKey);
+
+  if (searchKey === '') return selectRowIds(scope);
+  if (searchKey.length <= MAX_SHORT_KEY_LENGTH) {
+    // Prefix matches rank first, so the other matches are not needed if these fill the page.
+    const rowIds = await selectRowIds([
+      ...scope,
+      ['search_text BETWEEN ? AND ?', searchKey, searchKey + HIGHEST_CHARACTER],
+    ]);
+    if (rowIds.length === limit) return rowIds;
   }
-  return { sql: `FROM cards WHERE ${conditions.join(' AND ')} ORDER BY ${ordering.join(', ')}`, parameters };
+  return selectRowIds([...scope, buildSearchCondition(searchKey)]);
 }
 
 function getCardStatus({ state, suspended }: CardRecord, daysUntilDue: number): CardStatus {
@@ -95,23 +147,21 @@ function toListItem(record: CardRecord, today: number): CardListItem {
 
 /** One page of cards: best match first when searching, otherwise newest first. */
 export async function listCards(reader: Reader, filter: CardFilter, offset = 0): Promise<CardListItem[]> {
-  const { sql, parameters } = buildFilterClauses(filter);
+  const rowIds = await findCardRowIds(reader, filter, { limit: CARD_PAGE_SIZE, offset });
   const records = await reader.query<CardRecord>(
     `SELECT card.id, wordbook_id AS wordbookId, term, phonetic, substr(meaning, 1, ${MEANING_PREVIEW_LENGTH}) AS meaning,
        source_lang AS sourceLang, target_lang AS targetLang, state, due_day AS dueDay, suspended, lapses,
        (SELECT count(*) FROM cards
         WHERE term_key = card.term_key AND wordbook_id = card.wordbook_id AND deleted_at IS NULL) AS sameTermCount,
        (SELECT group_concat(tag_id) FROM card_tags WHERE card_id = card.id AND linked = 1) AS tagIds
-     FROM json_each((SELECT json_group_array(rowid) FROM (SELECT rowid ${sql} LIMIT ? OFFSET ?))) AS page
-     CROSS JOIN cards AS card ON card.rowid = page.value ORDER BY page.key`,
-    [...parameters, CARD_PAGE_SIZE, offset],
+     FROM ${LISTED_CARDS}`,
+    [JSON.stringify(rowIds)],
   );
   const today = getStudyDay(reader.moment);
   return records.map((record) => toListItem(record, today));
 }
 
 export async function listCardIds(reader: Reader, filter: CardFilter): Promise<string[]> {
-  const { sql, parameters } = buildFilterClauses(filter);
-  const rows = await reader.query<{ id: string }>(`SELECT id ${sql}`, parameters);
-  return rows.map((row) => row.id);
+  const rowIds = await findCardRowIds(reader, filter);
+  return queryValues(reader, `SELECT card.id AS value FROM ${LISTED_CARDS}`, [JSON.stringify(rowIds)]);
 }

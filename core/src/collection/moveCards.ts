@@ -1,29 +1,23 @@
-import type { Card } from '../model/card';
-import { toTermKey } from '../model/text';
 import { listCardIds } from './cardList';
-import { getCards } from './cards';
+import { queryValues } from './storage/queryValues';
+import { IN_JSON_ARRAY } from './storage/rowStore';
 import type { Transaction } from './storage/transaction';
 import { getWordbook, listWordbooks } from './wordbooks';
 
 /** A card that inherited its languages keeps them when the target wordbook's differ. */
-async function reassignCards(transaction: Transaction, cards: Card[], targetId: string): Promise<void> {
+async function reassignCards(transaction: Transaction, ids: string[], targetId: string): Promise<void> {
   const target = await getWordbook(transaction, targetId);
   const wordbooksById = new Map(
     (await listWordbooks(transaction)).map((wordbook) => [wordbook.id, wordbook]),
   );
-  function getLanguage(card: Card, key: 'sourceLang' | 'targetLang'): string | null {
-    const inherited = (wordbooksById.get(card.wordbookId) ?? target)[key];
-    return card[key] ?? (inherited === target[key] ? null : inherited);
-  }
-  const patches = cards.map((card) => ({
-    id: card.id,
-    fields: {
+  await transaction.updateEach('card', ids, ({ fields }) => {
+    const source = wordbooksById.get(fields.wordbookId ?? targetId) ?? target;
+    return {
       wordbookId: targetId,
-      sourceLang: getLanguage(card, 'sourceLang'),
-      targetLang: getLanguage(card, 'targetLang'),
-    },
-  }));
-  await transaction.update('card', patches);
+      sourceLang: fields.sourceLang ?? (source.sourceLang === target.sourceLang ? null : source.sourceLang),
+      targetLang: fields.targetLang ?? (source.targetLang === target.targetLang ? null : source.targetLang),
+    };
+  });
 }
 
 /** A card whose term the target wordbook already has stays where it is and counts as skipped. */
@@ -32,19 +26,15 @@ export async function moveCards(
   ids: readonly string[],
   targetId: string,
 ): Promise<{ movedCount: number; skippedCount: number }> {
-  const targetRows = await transaction.query<{ termKey: string }>(
-    'SELECT term_key AS termKey FROM cards WHERE wordbook_id = ? AND deleted_at IS NULL',
-    [targetId],
+  const movableIds = await queryValues<string>(
+    transaction,
+    `SELECT min(id) AS value FROM cards AS card WHERE id ${IN_JSON_ARRAY} AND deleted_at IS NULL
+       AND NOT EXISTS (SELECT 1 FROM cards WHERE term_key = card.term_key AND wordbook_id = ? AND deleted_at IS NULL)
+     GROUP BY term_key ORDER BY value`,
+    [JSON.stringify(ids), targetId],
   );
-  const usedKeys = new Set(targetRows.map((row) => row.termKey));
-  const movable: Card[] = [];
-  for (const card of await getCards(transaction, ids)) {
-    const key = toTermKey(card.term);
-    if (!usedKeys.has(key)) movable.push(card);
-    usedKeys.add(key);
-  }
-  await reassignCards(transaction, movable, targetId);
-  return { movedCount: movable.length, skippedCount: ids.length - movable.length };
+  await reassignCards(transaction, movableIds, targetId);
+  return { movedCount: movableIds.length, skippedCount: ids.length - movableIds.length };
 }
 
 /** Moves every card, duplicates included, then deletes the source wordbook. */
@@ -53,7 +43,6 @@ export async function mergeWordbooks(
   sourceId: string,
   targetId: string,
 ): Promise<void> {
-  const cards = await getCards(transaction, await listCardIds(transaction, { wordbookId: sourceId }));
-  await reassignCards(transaction, cards, targetId);
+  await reassignCards(transaction, await listCardIds(transaction, { wordbookId: sourceId }), targetId);
   await transaction.delete('wordbook', [sourceId]);
 }

@@ -2,7 +2,7 @@ import { tagColors, tagFormSchema, toCardTagId, type Tag } from '../model/tag';
 import { toTermKey } from '../model/text';
 import { addDisplayNames, assertNameAvailable, type DisplayName } from './displayNames';
 import type { Reader } from './storage/database';
-import { getRowsById, IN_JSON_ARRAY } from './storage/rowStore';
+import { IN_JSON_ARRAY } from './storage/rowStore';
 import type { NewRow, Transaction } from './storage/transaction';
 
 export type ListedTag = Tag & DisplayName;
@@ -26,8 +26,8 @@ export async function listTagsWithCounts(
   wordbookId: string | null,
 ): Promise<(ListedTag & { cardCount: number })[]> {
   const rows = await reader.query<{ tagId: string; cardCount: number }>(
-    `SELECT tag_id AS tagId, count(*) AS cardCount FROM card_tags CROSS JOIN cards ON cards.id = card_id
-     WHERE linked = 1 AND cards.deleted_at IS NULL AND wordbook_id = coalesce(?, wordbook_id) GROUP BY tag_id`,
+    `SELECT tag_id AS tagId, sum(card_count) AS cardCount FROM tag_counts
+     WHERE wordbook_id = coalesce(?, wordbook_id) GROUP BY tag_id`,
     [wordbookId],
   );
   const countsByTag = new Map(rows.map((row) => [row.tagId, row.cardCount]));
@@ -66,16 +66,15 @@ export async function setTagLinks(
   linked: boolean,
 ): Promise<void> {
   const ids = [...new Set(links.map(({ cardId, tagId }) => toCardTagId(cardId, tagId)))];
-  const existingRows = await getRowsById(transaction, 'cardTag', ids);
-  const rows = ids.map((id) => ({ id, fields: { linked } }));
-  await transaction.update(
-    'cardTag',
-    rows.filter((row) => existingRows.has(row.id)),
-  );
+  const missingIds = new Set(ids);
+  await transaction.updateEach('cardTag', ids, (row) => {
+    missingIds.delete(row.id);
+    return { linked };
+  });
   if (linked)
     await transaction.insert(
       'cardTag',
-      rows.filter((row) => !existingRows.has(row.id)),
+      Array.from(missingIds, (id) => ({ id, fields: { linked } })),
     );
 }
 

@@ -1,6 +1,6 @@
 import { dequal } from 'dequal/lite';
+import { groupBy } from '../model/arrays';
 import { isDeletableKind, type RowKind } from '../sync/row';
-import { getRowsById } from './storage/rowStore';
 import type { FieldEdit, Operation, Transaction } from './storage/transaction';
 import { restoreParentsInUse } from './trash';
 
@@ -19,17 +19,15 @@ async function revertInsert(transaction: Transaction, kind: RowKind, ids: string
 }
 
 /** A field that has been edited again since keeps its newer value. */
-async function revertUpdate(transaction: Transaction, kind: RowKind, edits: FieldEdit[]): Promise<void> {
-  const rowsById = await getRowsById(transaction, kind, [...new Set(edits.map((edit) => edit.id))]);
-  const fieldsById = new Map<string, Record<string, unknown>>();
-  for (const { id, field, before, after } of edits) {
-    if (dequal(rowsById.get(id)?.fields[field], after))
-      fieldsById.set(id, { ...fieldsById.get(id), [field]: before });
-  }
-  await transaction.update(
-    kind,
-    Array.from(fieldsById, ([id, fields]) => ({ id, fields })),
-  );
+function revertUpdate(transaction: Transaction, kind: RowKind, edits: FieldEdit[]): Promise<void> {
+  const editsById = groupBy(edits, (edit) => edit.id);
+  return transaction.updateEach(kind, [...editsById.keys()], (row) => {
+    const values: Record<string, unknown> = {};
+    for (const { field, before, after } of editsById.get(row.id) ?? []) {
+      if (dequal(row.fields[field], after)) values[field] = before;
+    }
+    return values;
+  });
 }
 
 /** Applies the inverse of an earlier transaction's `operations` as new stamped writes, so it syncs. */

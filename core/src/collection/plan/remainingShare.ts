@@ -2,7 +2,6 @@ import type { ExamPlan } from '../../model/wordbook';
 import type { DailyLimits, DailyShare } from '../../schedule/dailyShare';
 import { getStudyDay } from '../../schedule/studyDay';
 import type { Reader } from '../storage/database';
-import { LAST_CARD_ROW_ID } from '../study/cardCounts';
 import { IS_REVIEW } from '../study/conditions';
 import { getDayBounds, IS_ANSWERED_TODAY } from '../study/dailyAllowance';
 import { queryRow, writeCache } from '../study/queries';
@@ -24,7 +23,8 @@ async function getDayPlan(
     otherLogCount: number;
   }>(
     reader,
-    `SELECT fingerprint AS cachedFingerprint, plan AS cachedPlan, ${LAST_CARD_ROW_ID} AS lastCardRowId,
+    `SELECT fingerprint AS cachedFingerprint, plan AS cachedPlan,
+       (SELECT coalesce(max(rowid), 0) FROM cards) AS lastCardRowId,
        (SELECT coalesce(max(rowid), 0) FROM review_logs) - answer_count AS otherLogCount
      FROM (SELECT count(*) AS answer_count FROM review_logs WHERE ${IS_ANSWERED_TODAY})
      LEFT JOIN day_plans ON wordbook_id = ? AND day = ?`,

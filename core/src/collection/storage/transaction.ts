@@ -1,4 +1,5 @@
 import { dequal } from 'dequal/lite';
+import { splitIntoChunks } from '../../model/arrays';
 import type { Moment } from '../../schedule/studyDay';
 import { createFieldStamp } from '../../sync/conflicts';
 import { isDeleted, markDeleted } from '../../sync/merge';
@@ -8,6 +9,9 @@ import { createUniformStamps } from '../../sync/stampEncoding';
 import type { Reader, SqlDatabase } from './database';
 import type { StoredRow } from './rowCodec';
 import { getRowsById, insertRows, updateRows, type RowChange } from './rowStore';
+
+/** Bounds the rows in memory, and the time for which a bulk edit holds the interface thread. */
+const ROWS_PER_BATCH = 500;
 
 /** What a subscriber can watch: a kind of synced row, or a device-local table. */
 export type Topic = RowKind | 'lookup' | 'completion' | 'importJob' | 'syncState' | 'earlierVersion';
@@ -79,11 +83,20 @@ export class Transaction implements Reader {
   }
 
   /** Stamps only the fields whose value changes. Ids that match no row are ignored. */
-  async update<Kind extends RowKind>(kind: Kind, patches: RowPatch<Kind>[]): Promise<void> {
+  update<Kind extends RowKind>(kind: Kind, patches: RowPatch<Kind>[]): Promise<void> {
     const patchesById = new Map(patches.map(({ id, fields }) => [id, fields]));
+    return this.updateEach(kind, [...patchesById.keys()], (row) => patchesById.get(row.id) ?? {});
+  }
+
+  /** Like `update`, for values that depend on the stored row. */
+  async updateEach<Kind extends RowKind>(
+    kind: Kind,
+    ids: readonly string[],
+    getValues: (row: Row<Kind>) => Partial<Fields<Kind>>,
+  ): Promise<void> {
     const edits: FieldEdit[] = [];
-    await this.transformRows(kind, [...patchesById.keys()], (row) => {
-      const changed = Object.entries(patchesById.get(row.id) ?? {}).filter(
+    await this.transformRows(kind, ids, (row) => {
+      const changed = Object.entries(getValues(row)).filter(
         ([field, value]) => value !== undefined && !dequal(value, row.fields[field]),
       );
       if (changed.length === 0 || isPurged(row)) return null;
@@ -123,18 +136,22 @@ export class Transaction implements Reader {
   }
 
   /** `transform` returns null to leave a row as it is. Returns the ids of the rows written. */
-  private async transformRows(
-    kind: RowKind,
+  private async transformRows<Kind extends RowKind>(
+    kind: Kind,
     ids: readonly string[],
-    transform: (row: StoredRow) => Row | null,
+    transform: (row: StoredRow<Kind>) => Row | null,
   ): Promise<string[]> {
-    const changes: RowChange[] = [];
-    for (const before of (await getRowsById(this, kind, ids)).values()) {
-      const after = transform(before);
-      if (after) changes.push({ before, after: { ...after, pendingWrites: before.pendingWrites + 1 } });
+    const writtenIds: string[] = [];
+    for (const batchIds of splitIntoChunks(ids, ROWS_PER_BATCH)) {
+      const changes: RowChange[] = [];
+      for (const before of (await getRowsById(this, kind, batchIds)).values()) {
+        const after = transform(before);
+        if (after) changes.push({ before, after: { ...after, pendingWrites: before.pendingWrites + 1 } });
+      }
+      await updateRows(this, kind, changes);
+      writtenIds.push(...changes.map((change) => change.after.id));
     }
-    await updateRows(this, kind, changes);
-    return changes.map((change) => change.after.id);
+    return writtenIds;
   }
 
   private recordOperation(operation: Operation): void {

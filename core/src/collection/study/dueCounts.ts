@@ -1,6 +1,5 @@
 import { sumBy } from '../../model/arrays';
 import type { Reader } from '../storage/database';
-import { listCardCounts } from './cardCounts';
 import { getDailyAllowance, getDayBounds, type DailyAllowance } from './dailyAllowance';
 import { listWordbookQueues, type WordbookQueue } from './wordbookQueues';
 
@@ -33,7 +32,10 @@ export function sumDueCounts(queues: readonly WordbookQueue[], allowance: DailyA
 export async function getHomeCounts(reader: Reader): Promise<HomeCounts> {
   const allowance = await getDailyAllowance(reader);
   const queues = await listWordbookQueues(reader, null, allowance);
-  const wordbooks = await listCardCounts(reader);
+  const wordbooks = await reader.query<{ id: string; cardCount: number }>(
+    `SELECT id, coalesce(card_count, 0) AS cardCount FROM wordbooks LEFT JOIN card_counts ON wordbook_id = id
+     WHERE deleted_at IS NULL`,
+  );
   const entries = wordbooks.map(({ id, cardCount }) => {
     const ownQueues = queues.filter((queue) => queue.wordbookId === id);
     return [id, { cardCount, due: sumDueCounts(ownQueues, allowance) }] as const;

@@ -1,3 +1,5 @@
+import { countSchema } from './counts';
+
 const syncColumns = `
   id TEXT PRIMARY KEY NOT NULL,
   stamps TEXT NOT NULL,
@@ -49,4 +51,5 @@ export const rowSchema = `
     prev_interval REAL NOT NULL, new_interval REAL NOT NULL, elapsed_ms INTEGER NOT NULL,
     mode TEXT NOT NULL, imported INTEGER NOT NULL, stability REAL, undone INTEGER NOT NULL
   );
+  ${countSchema}
 `;

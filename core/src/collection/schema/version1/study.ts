@@ -12,19 +12,15 @@ export const studySchema = `
   CREATE INDEX answers_by_time ON review_logs (reviewed_at, prev_state, undone)
     WHERE imported = 0 AND mode <> 'triage';
 
-  -- Two device-local caches, which readers fill. Each detects inserted rows by the highest rowid and
-  -- updated rows by the triggers below, so that a bulk insert fires no trigger.
-  CREATE TABLE card_counts (
-    wordbook_id TEXT PRIMARY KEY, card_count INTEGER NOT NULL, last_row_id INTEGER NOT NULL
-  ) WITHOUT ROWID;
+  -- A device-local cache, which readers fill. It detects inserted rows by the highest rowid and updated
+  -- rows by the triggers below.
   CREATE TABLE day_plans (
     wordbook_id TEXT NOT NULL, day INTEGER NOT NULL, fingerprint TEXT NOT NULL,
     plan TEXT NOT NULL,
     PRIMARY KEY (wordbook_id, day)
   );
-  CREATE TRIGGER clear_caches_after_card_change AFTER UPDATE OF wordbook_id, suspended, deleted_at ON cards
+  CREATE TRIGGER clear_plans_after_card_change AFTER UPDATE OF wordbook_id, suspended, deleted_at ON cards
   BEGIN
-    DELETE FROM card_counts WHERE wordbook_id IN (old.wordbook_id, new.wordbook_id);
     DELETE FROM day_plans WHERE wordbook_id IN (old.wordbook_id, new.wordbook_id);
   END;
   CREATE TRIGGER clear_plans_after_triage_undo AFTER UPDATE OF undone ON review_logs WHEN new.mode = 'triage'
