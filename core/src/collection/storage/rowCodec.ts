@@ -1,10 +1,11 @@
 import { toSearchKey, toTermKey } from '../../model/text';
 import { getDeletedAt } from '../../sync/merge';
 import type { Row, RowKind } from '../../sync/row';
-import { getHighestStamp, getStampTime, type Stamps } from '../../sync/stamp';
-import { decodeStamps, encodeStamps } from '../../sync/stampEncoding';
-import { buildFields, getColumnValue, tables, type Column } from '../../sync/tables';
-import type { SqlRecord } from './database';
+import { getHighestStamp, getStampTime } from '../../sync/stamp';
+import { encodeStamps } from '../../sync/stampEncoding';
+import { getColumnValue, tables, type Column } from '../../sync/tables';
+
+const SEARCHED_FIELDS = ['term', 'phonetic', 'meaning'];
 
 export interface StoredRow<Kind extends RowKind = RowKind> extends Row<Kind> {
   /** Local writes since the server last acknowledged the row; 0 when it is synced. */
@@ -15,6 +16,8 @@ export interface ColumnEncoder {
   name: string;
   /** Returns a JSON value; SQLite stores a boolean as 0 or 1 and an object or array as JSON text. */
   encode(row: StoredRow): unknown;
+  /** The fields that an expensive value derives from. It is not encoded again while they are unchanged. */
+  sourceFields?: string[];
 }
 
 function getText(row: Row, field: string): string {
@@ -66,11 +69,11 @@ export const columnEncoders: Record<RowKind, ColumnEncoder[]> = {
   tag: createEncoders('tag', deletionColumns),
   card: createEncoders('card', [
     ...deletionColumns,
-    { name: 'term_key', encode: (row) => toTermKey(getText(row, 'term')) },
+    { name: 'term_key', sourceFields: ['term'], encode: (row) => toTermKey(getText(row, 'term')) },
     {
       name: 'search_text',
-      encode: (row) =>
-        ['term', 'phonetic', 'meaning'].map((field) => toSearchKey(getText(row, field))).join('\n'),
+      sourceFields: SEARCHED_FIELDS,
+      encode: (row) => SEARCHED_FIELDS.map((field) => toSearchKey(getText(row, field))).join('\n'),
     },
   ]),
   cardTag: createEncoders('cardTag', [
@@ -80,23 +83,12 @@ export const columnEncoders: Record<RowKind, ColumnEncoder[]> = {
   reviewLog: createEncoders('reviewLog', []),
 };
 
-function decodeColumn(record: SqlRecord, column: Column): unknown {
-  const value = record[column.name] ?? null;
-  if (value === null) return null;
-  if (column.type === 'json') return JSON.parse(String(value));
-  return column.type === 'boolean' ? value === 1 : value;
-}
-
-/** Decodes one record of `SELECT *` on the kind's table. */
-export function decodeRow<Kind extends RowKind>(kind: Kind, record: SqlRecord): StoredRow<Kind> {
-  const stamps = decodeStamps(kind, String(record.stamps));
-  return {
-    kind,
-    id: String(record.id),
-    fields: buildFields(kind, stamps, (column) => decodeColumn(record, column)),
-    stamps,
-    deletedStamps:
-      typeof record.deleted_stamps === 'string' ? (JSON.parse(record.deleted_stamps) as Stamps) : null,
-    pendingWrites: Number(record.pending_writes),
-  };
+export function isColumnChanged(
+  { encode, sourceFields }: ColumnEncoder,
+  before: StoredRow,
+  after: StoredRow,
+): boolean {
+  return sourceFields
+    ? sourceFields.some((field) => before.fields[field] !== after.fields[field])
+    : encode(before) !== encode(after);
 }

@@ -2,7 +2,8 @@ import { splitIntoChunks } from '../../model/arrays';
 import type { Fields, RowKind } from '../../sync/row';
 import { tables } from '../../sync/tables';
 import type { Reader, SqlValue } from './database';
-import { columnEncoders, decodeRow, type ColumnEncoder, type StoredRow } from './rowCodec';
+import { columnEncoders, isColumnChanged, type ColumnEncoder, type StoredRow } from './rowCodec';
+import { decodeRow, rowSelects } from './rowDecoder';
 
 /** Bounds the size of one JSON parameter and the time spent encoding it. */
 const ROWS_PER_STATEMENT = 1000;
@@ -15,14 +16,14 @@ export interface RowChange<Kind extends RowKind = RowKind> {
   after: StoredRow<Kind>;
 }
 
-/** `clauses` follows `SELECT * FROM <table>`. */
+/** `clauses` follows `FROM <table>`. */
 export async function selectRows<Kind extends RowKind>(
   reader: Reader,
   kind: Kind,
   clauses: string,
   parameters: SqlValue[] = [],
 ): Promise<StoredRow<Kind>[]> {
-  const records = await reader.query(`SELECT * FROM ${tables[kind].name} ${clauses}`, parameters);
+  const records = await reader.query(`${rowSelects[kind]} ${clauses}`, parameters);
   return records.map((record) => decodeRow(kind, record));
 }
 
@@ -96,8 +97,8 @@ export async function updateRows(reader: Reader, kind: RowKind, changes: RowChan
   const table = tables[kind].name;
   for (const chunk of splitIntoChunks(changes, ROWS_PER_STATEMENT)) {
     const columns = columnEncoders[kind].filter(
-      ({ name, encode }) =>
-        name === 'id' || chunk.some(({ before, after }) => encode(before) !== encode(after)),
+      (column) =>
+        column.name === 'id' || chunk.some(({ before, after }) => isColumnChanged(column, before, after)),
     );
     if (columns.length === 1) continue;
     const rows = chunk.map((change) => change.after);
