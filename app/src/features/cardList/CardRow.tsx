@@ -98,6 +98,7 @@ export const CardRow = memo(function CardRow({
     return (
       <Pressable
         role="button"
+        testID="card-row"
         onPress={() => router.push(`/card/${card.id}`)}
         onLongPress={() => onToggle(card.id)}
         style={getStyle}
