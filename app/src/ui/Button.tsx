@@ -2,6 +2,7 @@ import { ActivityIndicator, Pressable, StyleSheet, type StyleProp, type ViewStyl
 import { Icon, type IconComponent } from './Icon';
 import { Text } from './Text';
 import { sizes, spacing, useTheme, type ColorName } from './theme';
+import { useIsCompact } from './useIsCompact';
 
 const variants = {
   primary: { foreground: 'onAccent', background: 'accent', border: 'accent' },
@@ -35,6 +36,7 @@ export function Button({
   onLongPress,
 }: ButtonProps) {
   const { colors } = useTheme();
+  const isCompact = useIsCompact();
   const { foreground, background, border } = variants[variant];
   const variantStyle = {
     minHeight: foreground === 'onAccent' ? sizes.primaryButton : sizes.touchTarget,
@@ -60,7 +62,7 @@ export function Button({
       {isLoading ? (
         <ActivityIndicator aria-hidden color={colors[foreground]} />
       ) : (
-        icon && <Icon icon={icon} color={foreground} size={20} />
+        icon && !isCompact && <Icon icon={icon} color={foreground} size={20} />
       )}
       <Text isBold color={foreground} align="center">
         {label}

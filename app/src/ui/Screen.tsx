@@ -50,6 +50,7 @@ export function Screen({
           {!isTab && <IconButton icon={ArrowLeft} isDirectional label={t('common.back')} onPress={goBack} />}
           <Text
             role="heading"
+            aria-level={1}
             variant={isTab ? 'title' : 'large'}
             isBold
             maxFontSizeMultiplier={MAX_TITLE_SCALE}

@@ -62,6 +62,7 @@ export function Sheet({
             <Row style={styles.header}>
               <Text
                 role="heading"
+                aria-level={1}
                 variant="large"
                 isBold
                 maxFontSizeMultiplier={1.25}

@@ -3,6 +3,7 @@ import { Platform, StyleSheet, TextInput, type TextInputProps } from 'react-nati
 import { Column, Row } from './Layout';
 import { Text } from './Text';
 import { sizes, spacing, typography, useTheme } from './theme';
+import { useIsCompact } from './useIsCompact';
 
 export interface TextFieldProps extends TextInputProps {
   label: string;
@@ -29,10 +30,12 @@ export function TextField({
 }: TextFieldProps) {
   const { colors, textScale, isDark } = useTheme();
   const [isFocused, setIsFocused] = useState(false);
+  // Large text would be cut off in a placeholder, so a label that stands there moves above the field.
+  const movesLabelOut = useIsCompact() && inputProps.placeholder === label;
   const restingBorder = isFocused ? colors.accent : colors.inputBorder;
   return (
     <Column gap="xs">
-      {!isLabelHidden && (
+      {(!isLabelHidden || movesLabelOut) && (
         <Text variant="caption" color="muted" isBold>
           {label}
         </Text>
@@ -51,6 +54,7 @@ export function TextField({
           placeholderTextColor={colors.muted}
           keyboardAppearance={isDark ? 'dark' : 'light'}
           {...inputProps}
+          placeholder={movesLabelOut ? undefined : inputProps.placeholder}
           onFocus={(event) => {
             setIsFocused(true);
             onFocus?.(event);

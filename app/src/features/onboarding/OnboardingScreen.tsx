@@ -31,7 +31,7 @@ export function OnboardingScreen() {
       <ScrollArea>
         <Column gap="md" style={styles.introduction}>
           <CardsIllustration />
-          <Text role="heading" variant="title" isBold align="center">
+          <Text role="heading" aria-level={1} variant="title" isBold align="center">
             {t('onboarding.title')}
           </Text>
           <Text color="muted" align="center">

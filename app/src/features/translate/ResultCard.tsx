@@ -30,7 +30,15 @@ export function ResultCard({ result, targetLang, senseList, onLookUp }: ResultCa
     <Panel style={{ gap: spacing.lg }}>
       <Row gap="sm">
         <Column isFlexible gap="xs">
-          <Text selectable role="heading" aria-level={2} variant="title" isBold lang={sourceLang}>
+          <Text
+            selectable
+            role="heading"
+            aria-level={2}
+            variant="title"
+            isBold
+            lang={sourceLang}
+            align="start"
+          >
             {entry.term}
           </Text>
           <Row gap="sm" wraps>
