@@ -58,7 +58,10 @@ export function createMemorySyncStore(
       const user = findUserData(userId, request);
       if (!user) return null;
       const page = selectPage(user, request);
-      return { ...createCursor(user.head, page.at(-1)?.seq ?? user.head.seq), rows: groupWireRows(page) };
+      return {
+        ...createCursor(user.head, page.at(-1)?.seq ?? user.head.seq),
+        rowsJson: JSON.stringify(groupWireRows(page)),
+      };
     },
 
     async purgeDeletedRows(time) {

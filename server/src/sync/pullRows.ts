@@ -1,12 +1,12 @@
 import { MAX_BATCH_LENGTH, type PullRequest } from '@flashcard/core/sync/protocol';
 import { rowKinds, type RowKind } from '@flashcard/core/sync/row';
-import type { WireRow, WireRows } from '@flashcard/core/sync/wireRow';
 import { sql, type RawBuilder } from 'kysely';
 import type { Database } from '../database/database';
 import { buildWireRowExpression, getTable } from './rowSql';
 import { createCursor, emptyHead, isPositionKnown, type Head, type Page } from './syncStore';
 
-type PageRecord = Record<RowKind, WireRow[] | null> & {
+/** Holds each kind's wire rows as a JSON array, or null if the page has none. */
+type PageRecord = Record<RowKind, string | null> & {
   head: Head | null;
   isMarkRecorded: boolean;
   lastSeq: number | null;
@@ -30,7 +30,7 @@ function buildPageQuery(userId: string, { since, mark, limit }: PullRequest) {
   );
   const rowArrays = rowKinds.map(
     (kind) => sql`(
-      SELECT json_agg(${buildWireRowExpression(kind)}) FROM ${getChangedRows(kind)} AND seq <= page.last_seq
+      SELECT json_agg(${buildWireRowExpression(kind)})::text FROM ${getChangedRows(kind)} AND seq <= page.last_seq
     ) AS ${sql.id(kind)}`,
   );
   return sql<PageRecord>`
@@ -56,9 +56,6 @@ export async function pullRows(
   if (!page) throw new Error('The page query returned no row');
   const head = page.head ?? emptyHead;
   if (!isPositionKnown(request, head, page.isMarkRecorded)) return null;
-  const rows: WireRows = {};
-  for (const kind of rowKinds) {
-    if (page[kind]) rows[kind] = page[kind];
-  }
-  return { ...createCursor(head, page.lastSeq ?? head.seq), rows };
+  const members = rowKinds.filter((kind) => page[kind]).map((kind) => `"${kind}":${page[kind]}`);
+  return { ...createCursor(head, page.lastSeq ?? head.seq), rowsJson: `{${members.join(',')}}` };
 }

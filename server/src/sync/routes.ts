@@ -1,10 +1,5 @@
 import { constants as zlibConstants } from 'node:zlib';
-import {
-  initialPosition,
-  MAX_BATCH_ROWS,
-  type PullResponse,
-  type PushResponse,
-} from '@flashcard/core/sync/protocol';
+import { initialPosition, MAX_BATCH_ROWS, type PushResponse } from '@flashcard/core/sync/protocol';
 import { rowKinds } from '@flashcard/core/sync/row';
 import { countWireRows, type WireRow } from '@flashcard/core/sync/wireRow';
 import type { FastifyInstance } from 'fastify';
@@ -66,9 +61,11 @@ export async function syncRoutes(server: FastifyInstance, { store, getTime }: Sy
     return { ...cursor, rejected, serverTime: getTime() };
   });
 
-  server.get('/sync/pull', { compress: pageCompression }, async (request): Promise<PullResponse> => {
+  server.get('/sync/pull', { compress: pageCompression }, async (request, reply) => {
     const page = await store.pullRows(request.caller.id, pullRequestSchema.parse(request.query));
     if (!page) throw createUnknownMarkError();
-    return { ...page, serverTime: getTime() };
+    const { next, remaining, rowsJson } = page;
+    reply.type('application/json');
+    return `{"next":${JSON.stringify(next)},"remaining":${remaining},"rows":${rowsJson},"serverTime":${getTime()}}`;
   });
 }

@@ -1,6 +1,5 @@
 import type { PullRequest, SyncPosition, SyncResponse } from '@flashcard/core/sync/protocol';
 import type { Row } from '@flashcard/core/sync/row';
-import type { WireRows } from '@flashcard/core/sync/wireRow';
 
 /** A user's latest commit: the highest sequence number assigned, and the commit's random mark. */
 export interface Head {
@@ -11,7 +10,8 @@ export interface Head {
 export const emptyHead: Head = { seq: 0, mark: '' };
 
 export type Cursor = Pick<SyncResponse, 'next' | 'remaining'>;
-export type Page = Cursor & { rows: WireRows };
+/** `rowsJson` is serialized `WireRows`, which the route sends without parsing it. */
+export type Page = Cursor & { rowsJson: string };
 
 export function createCursor(head: Head, since: number): Cursor {
   return { next: { since, mark: head.mark }, remaining: head.seq - since };
