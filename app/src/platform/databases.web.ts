@@ -33,8 +33,12 @@ const instanceLock: InstanceLock = {
  */
 async function closeDatabase(database: SQLiteDatabase, name: string): Promise<void> {
   const size = await database.getFirstAsync<{ page_count: number }>('PRAGMA page_count').catch(() => null);
-  await database.closeAsync();
-  if (size?.page_count === 0) await deleteDatabaseAsync(name);
+  try {
+    // This rejects if the log could not be created.
+    await database.closeAsync();
+  } finally {
+    if (size?.page_count === 0) await deleteDatabaseAsync(name);
+  }
 }
 
 export const databases: DatabaseProvider = {

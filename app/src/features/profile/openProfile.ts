@@ -20,6 +20,7 @@ export interface Profile {
   queryClient: QueryClient;
   /** A valtio store that mirrors the settings row. */
   settings: Settings;
+  close(): Promise<void>;
 }
 
 /** Each account has its own database, so one never sees another's rows. */
@@ -53,12 +54,22 @@ export async function openProfile(services: AppServices): Promise<Profile> {
       mutations: { networkMode: 'always' },
     },
   });
-  collection.subscribe(({ topics }) => {
+  const unsubscribe = collection.subscribe(({ topics }) => {
     if (topics.has('settings'))
       void collection.read(getSettings).then((values) => Object.assign(settings, values));
     void queryClient.invalidateQueries({
       predicate: (query) => query.meta?.topics.some((topic) => topics.has(topic)) ?? false,
     });
   });
-  return { collection, queryClient, settings };
+  return {
+    collection,
+    queryClient,
+    settings,
+    async close() {
+      // A write that is still queued would otherwise trigger a read of the closed database.
+      unsubscribe();
+      await collection.close();
+      queryClient.clear();
+    },
+  };
 }

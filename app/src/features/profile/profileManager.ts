@@ -29,9 +29,7 @@ export function startProfileManager(services: AppServices): { state: ProfileStat
   async function closeCurrentProfile(): Promise<void> {
     const { state } = store;
     store.state = { status: 'opening' };
-    if (state.status !== 'ready') return;
-    await state.profile.collection.close();
-    state.profile.queryClient.clear();
+    if (state.status === 'ready') await state.profile.close();
   }
 
   async function switchProfile(change: () => Promise<void> | void): Promise<void> {
