@@ -1,3 +1,5 @@
+import type { Collection } from '@flashcard/core/collection/collection';
+import { refreshCalibration } from '@flashcard/core/collection/study/storedCalibration';
 import { purgeEarlierVersions } from '@flashcard/core/collection/sync/earlierVersions';
 import { purgeTrash } from '@flashcard/core/collection/trash';
 import { getStudyDay, systemTimeZone } from '@flashcard/core/schedule/studyDay';
@@ -12,12 +14,20 @@ function getToday(): number {
   return getStudyDay({ time: Date.now(), zone: systemTimeZone });
 }
 
+async function runDailyMaintenance(collection: Collection): Promise<void> {
+  await collection.write(async (transaction) => {
+    await purgeTrash(transaction);
+    await purgeEarlierVersions(transaction);
+  });
+  await refreshCalibration(collection);
+}
+
 /** Work that follows from time passing or settings changing, whichever screen is open. */
 export function useProfileMaintenance(): void {
   const [{ hasOnboarded }, updatePreferences] = usePreferences();
   const { collection, queryClient } = useProfile();
   const { nativeLang } = useSettings();
-  const { installation } = useServices();
+  const { installation, reportError } = useServices();
 
   // Firefox shows a permission prompt, which would make no sense before onboarding.
   useEffect(() => {
@@ -29,30 +39,30 @@ export function useProfileMaintenance(): void {
   }, [hasOnboarded, nativeLang, updatePreferences]);
 
   useEffect(() => {
+    let isMounted = true;
     let knownDay = getToday();
     const refreshQueries = () =>
       void queryClient.invalidateQueries({ predicate: (query) => query.meta !== undefined });
-    const purgeExpiredRows = () =>
-      void collection.write(async (transaction) => {
-        await purgeTrash(transaction);
-        await purgeEarlierVersions(transaction);
-      });
+    // Switching profiles closes the collection under a run in progress, which is no fault.
+    const startMaintenance = () =>
+      void runDailyMaintenance(collection).catch((error: unknown) => isMounted && reportError(error));
 
     // Polling, unlike a timer set for 04:00, also notices a changed clock or time zone.
     const timer = setInterval(() => {
       if (getToday() === knownDay) return;
       knownDay = getToday();
       refreshQueries();
-      purgeExpiredRows();
+      startMaintenance();
     }, DAY_CHECK_INTERVAL_MS);
     const subscription = AppState.addEventListener(
       'change',
       (state) => state === 'active' && refreshQueries(),
     );
-    purgeExpiredRows();
+    startMaintenance();
     return () => {
+      isMounted = false;
       clearInterval(timer);
       subscription.remove();
     };
-  }, [collection, queryClient]);
+  }, [collection, queryClient, reportError]);
 }
