@@ -89,7 +89,7 @@ test('filters by tag', async () => {
 });
 
 test('filters by a tag that thousands of cards have', async () => {
-  const terms = createTerms('tagged', 2500);
+  const terms = createTerms('tagged', 5100);
   await insertCards(['never tagged', 'untagged', ...terms]);
   await collection.write(async (transaction) => {
     await setCardsTagged(transaction, ['untagged', ...terms], ['medical'], true);

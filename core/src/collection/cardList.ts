@@ -11,7 +11,7 @@ const MEANING_PREVIEW_LENGTH = 160;
 export const IN_LIVE_WORDBOOK = 'wordbook_id IN (SELECT id FROM wordbooks WHERE deleted_at IS NULL)';
 
 /** Above this, testing cards until a page is full is faster than collecting every card of the tag. */
-const MAX_COLLECTED_CARD_COUNT = 2000;
+const MAX_COLLECTED_CARD_COUNT = 5000;
 /** A key this short can match most cards, and ranking them all takes longer than the scan. */
 const MAX_SHORT_KEY_LENGTH = 2;
 /** Longer than any searchable field, and within SQLite's limit of 50,000 bytes for a pattern. */

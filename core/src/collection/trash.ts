@@ -3,6 +3,7 @@ import { DAY_MS } from '../schedule/studyDay';
 import { toTombstone } from '../sync/merge';
 import { deletableKinds } from '../sync/row';
 import type { Reader } from './storage/database';
+import { queryValues } from './storage/queryValues';
 import { selectRows, updateRows } from './storage/rowStore';
 import type { Transaction } from './storage/transaction';
 
@@ -37,22 +38,17 @@ export function listTrash(reader: Reader, offset = 0): Promise<TrashItem[]> {
   );
 }
 
-async function queryIds(reader: Reader, sql: string, parameters: string[] = []): Promise<string[]> {
-  return (await reader.query<{ id: string }>(sql, parameters)).map((row) => row.id);
-}
-
 /** The ids of deleted wordbooks and tags that a live card still uses. */
 export async function findDeletedParentsInUse(reader: Reader): Promise<Record<'wordbook' | 'tag', string[]>> {
-  const wordbook = await queryIds(
+  const wordbook = await queryValues<string>(
     reader,
-    `SELECT id FROM wordbooks WHERE deleted_at IS NOT NULL
-     AND EXISTS (SELECT 1 FROM cards WHERE wordbook_id = wordbooks.id AND cards.deleted_at IS NULL)`,
+    `SELECT id AS value FROM wordbooks WHERE deleted_at IS NOT NULL
+     AND EXISTS (SELECT 1 FROM card_counts WHERE wordbook_id = id AND card_count > 0)`,
   );
-  const tag = await queryIds(
+  const tag = await queryValues<string>(
     reader,
-    `SELECT id FROM tags WHERE deleted_at IS NOT NULL
-     AND EXISTS (SELECT 1 FROM card_tags CROSS JOIN cards ON cards.id = card_id
-                 WHERE tag_id = tags.id AND linked = 1 AND cards.deleted_at IS NULL)`,
+    `SELECT id AS value FROM tags WHERE deleted_at IS NOT NULL
+     AND EXISTS (SELECT 1 FROM tag_counts WHERE tag_id = id AND card_count > 0)`,
   );
   return { wordbook, tag };
 }
@@ -69,8 +65,8 @@ export async function restoreTrashItem(
   { kind, id }: Pick<TrashItem, 'kind' | 'id'>,
 ): Promise<void> {
   if (kind === 'wordbook') {
-    const sql = `SELECT cards.id FROM wordbooks, cards WHERE wordbooks.id = ? AND ${DELETED_WITH_WORDBOOK}`;
-    await transaction.restore('card', await queryIds(transaction, sql, [id]));
+    const sql = `SELECT cards.id AS value FROM wordbooks, cards WHERE wordbooks.id = ? AND ${DELETED_WITH_WORDBOOK}`;
+    await transaction.restore('card', await queryValues<string>(transaction, sql, [id]));
   }
   await transaction.restore(kind, [id]);
   await restoreParentsInUse(transaction);

@@ -4,7 +4,7 @@ import type { Reader, SqlValue } from './database';
 export async function queryValues<Value extends string | number>(
   reader: Reader,
   sql: string,
-  parameters: SqlValue[],
+  parameters: SqlValue[] = [],
 ): Promise<Value[]> {
   const [row] = await reader.query<{ json: string }>(
     `SELECT json_group_array(value) AS json FROM (${sql})`,

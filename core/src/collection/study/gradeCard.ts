@@ -3,6 +3,7 @@ import type { QuestionMode, Review } from '../../model/review';
 import type { Grade, Schedule } from '../../model/schedule';
 import { getOutcome, type ScheduledCard } from '../../schedule/outcomes';
 import { MINUTE_MS } from '../../schedule/studyDay';
+import { isDeleted } from '../../sync/merge';
 import type { Transaction } from '../storage/transaction';
 import type { Showing } from './studySession';
 
@@ -17,11 +18,14 @@ export async function saveReview(
   { grade, mode, elapsedMs }: Pick<Review, 'grade' | 'mode' | 'elapsedMs'>,
 ): Promise<boolean> {
   const previous = card.schedule;
-  const unchangedRows = await transaction.query(
-    'SELECT 1 FROM cards WHERE id = ? AND reps = ? AND last_reviewed_at IS ? AND deleted_at IS NULL',
-    [card.id, previous.reps, previous.lastReviewedAt],
-  );
-  if (unchangedRows.length === 0) return false;
+  let isUnchanged = false;
+  await transaction.updateEach('card', [card.id], (row) => {
+    const stored = row.fields.schedule;
+    isUnchanged =
+      !isDeleted(row) && stored?.reps === previous.reps && stored.lastReviewedAt === previous.lastReviewedAt;
+    return isUnchanged ? { schedule } : {};
+  });
+  if (!isUnchanged) return false;
 
   const review: Review = {
     cardId: card.id,
@@ -35,7 +39,6 @@ export async function saveReview(
     imported: false,
     stability: schedule.stability,
   };
-  await transaction.update('card', [{ id: card.id, fields: { schedule } }]);
   await transaction.insert('reviewLog', [{ id: transaction.createId(), fields: { review, undone: false } }]);
   return true;
 }

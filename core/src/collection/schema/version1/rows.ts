@@ -40,7 +40,8 @@ export const rowSchema = `
   -- Covers listing and searching, so neither reads the wide table rows.
   CREATE INDEX cards_by_wordbook ON cards (wordbook_id, created_at DESC, position, search_text, deleted_at)
     WHERE deleted_at IS NULL;
-  CREATE INDEX cards_by_deletion ON cards (deleted_at) WHERE deleted_at IS NOT NULL AND term IS NOT NULL;
+  CREATE INDEX cards_by_deletion ON cards (deleted_at, wordbook_id)
+    WHERE deleted_at IS NOT NULL AND term IS NOT NULL;
 
   CREATE TABLE card_tags (${syncColumns}, card_id TEXT NOT NULL, tag_id TEXT NOT NULL, linked INTEGER NOT NULL);
   CREATE INDEX card_tags_by_card ON card_tags (card_id) WHERE linked = 1;

@@ -21,7 +21,8 @@ export const studySchema = `
   );
   CREATE TRIGGER clear_plans_after_card_change AFTER UPDATE OF wordbook_id, suspended, deleted_at ON cards
   BEGIN
-    DELETE FROM day_plans WHERE wordbook_id IN (old.wordbook_id, new.wordbook_id);
+    DELETE FROM day_plans WHERE wordbook_id = old.wordbook_id;
+    DELETE FROM day_plans WHERE wordbook_id = new.wordbook_id;
   END;
   CREATE TRIGGER clear_plans_after_triage_undo AFTER UPDATE OF undone ON review_logs WHEN new.mode = 'triage'
   BEGIN
