@@ -5,6 +5,7 @@ import { expect, onTestFinished, test, vi } from 'vitest';
 import { openNodeDatabase } from '../../../dev/nodeSqlite';
 import { addTestCard, addTestWordbook, openTestCollection } from '../../../test/support/collection';
 import { findCard } from './cards';
+import { previewWrite } from './previewWrite';
 import { getSettings, updateSettings } from './settings';
 import { deleteWordbook, listWordbooks } from './wordbooks';
 
@@ -31,6 +32,19 @@ test('rolls back a write that throws', async () => {
   });
 
   await expect(write).rejects.toThrow('simulated failure');
+  expect(await collection.read(listWordbooks)).toHaveLength(1);
+});
+
+test('previewWrite returns the result of a write without keeping it', async () => {
+  const collection = await openTestCollection();
+  const wordbookId = await addTestWordbook(collection);
+
+  const previewedWordbooks = await previewWrite(collection, async (transaction) => {
+    await deleteWordbook(transaction, wordbookId);
+    return listWordbooks(transaction);
+  });
+
+  expect(previewedWordbooks).toEqual([]);
   expect(await collection.read(listWordbooks)).toHaveLength(1);
 });
 

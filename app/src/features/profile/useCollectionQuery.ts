@@ -50,6 +50,8 @@ export function usePagedCollectionQuery<Item>(
       lastPage.length === pageSize ? pages.length * pageSize : undefined,
     select: flattenPages<Item>,
     placeholderData: keepPreviousData,
+    // Returning to a cached key would read all of its pages again.
+    gcTime: 0,
     meta: { topics },
     subscribed: useIsFocused(),
   });

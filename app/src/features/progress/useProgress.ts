@@ -25,6 +25,7 @@ export function useProgress(wordbookId: string | null) {
     queryFn: ({ signal }) => readProgress(collection, wordbookId, signal),
     meta: { topics: TOPICS },
     staleTime: Infinity,
+    gcTime: Infinity,
     refetchInterval: ({ state }) => (state.data?.isOutdated ? OUTDATED_REFETCH_DELAY_MS : false),
     subscribed: useIsFocused(),
   });

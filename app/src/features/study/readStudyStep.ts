@@ -1,8 +1,10 @@
 import { findCard } from '@flashcard/core/collection/cards';
 import type { Collection } from '@flashcard/core/collection/collection';
 import { buildQuestion } from '@flashcard/core/collection/practice/buildQuestion';
+import { previewWrite } from '@flashcard/core/collection/previewWrite';
 import type { Reader } from '@flashcard/core/collection/storage/database';
 import type { DueCounts } from '@flashcard/core/collection/study/dueCounts';
+import { gradeCard } from '@flashcard/core/collection/study/gradeCard';
 import {
   getStudyState,
   type Showing,
@@ -12,6 +14,7 @@ import {
 import { getWordbook } from '@flashcard/core/collection/wordbooks';
 import { getCardLanguages, type Card } from '@flashcard/core/model/card';
 import type { LanguagePair } from '@flashcard/core/model/languages';
+import { EASY } from '@flashcard/core/model/schedule';
 import type { Wordbook } from '@flashcard/core/model/wordbook';
 import type { Question } from '@flashcard/core/practice/question';
 import { getOutcomes } from '@flashcard/core/schedule/outcomes';
@@ -27,47 +30,20 @@ export interface Prompt extends Showing, LanguagePair {
 }
 
 export interface StudyStep {
+  session: StudySession;
   prompt: Prompt | null;
   remaining: DueCounts;
 }
 
-/** Keeps `shownCard` in front while it is unanswered, so a sync or an edit does not swap it mid-answer. */
-async function getStateKeeping(
-  reader: Reader,
-  session: StudySession,
-  shownCard: Card | null,
-): Promise<StudyState> {
-  const state = await getStudyState(reader, session);
-  if (!shownCard || !state.showing || state.showing.card.id === shownCard.id) return state;
-  const card = await findCard(reader, shownCard.id);
-  if (!card || card.suspended || card.schedule.reps !== shownCard.schedule.reps) return state;
-  const { scheduler, calibration } = state.showing;
-  return {
-    ...state,
-    showing: {
-      ...state.showing,
-      card,
-      outcomes: getOutcomes(card, { moment: reader.moment, scheduler, calibration }),
-    },
-  };
-}
+type VoiceCheck = (utterance: Utterance) => Promise<boolean>;
 
-export async function readStudyStep(
+async function buildPrompt(
   collection: Collection,
-  session: StudySession,
-  shownCard: Card | null,
-  checkVoice: (utterance: Utterance) => Promise<boolean>,
-): Promise<StudyStep> {
-  const { showing, remaining, wordbook } = await collection.read(async (reader) => {
-    const state = await getStateKeeping(reader, session, shownCard);
-    return {
-      ...state,
-      wordbook: state.showing && (await getWordbook(reader, state.showing.card.wordbookId)),
-    };
-  });
-  if (!showing || !wordbook) return { prompt: null, remaining };
-
+  showing: Showing,
+  checkVoice: VoiceCheck,
+): Promise<Prompt> {
   const { card } = showing;
+  const wordbook = await collection.read((reader) => getWordbook(reader, card.wordbookId));
   const { practiceMode } = wordbook;
   const languages = getCardLanguages(card, wordbook);
   const utterance = { text: card.term, phonetic: card.phonetic, lang: languages.sourceLang };
@@ -77,5 +53,47 @@ export async function readStudyStep(
     buildQuestion(reader, card, { practiceMode, language: languages.sourceLang, hasVoice }),
   );
   const key = `${card.id}:${card.schedule.reps}:${question.mode}`;
-  return { prompt: { ...showing, ...languages, key, wordbook, question, utterance }, remaining };
+  return { ...showing, ...languages, key, wordbook, question, utterance };
+}
+
+/** Keeps `pinnedCard` in front while it is unanswered, so a sync or an edit does not swap it mid-answer. */
+async function getPinnedStudyState(
+  reader: Reader,
+  session: StudySession,
+  pinnedCard: Card | null,
+): Promise<StudyState> {
+  const state = await getStudyState(reader, session);
+  if (!pinnedCard || !state.showing || state.showing.card.id === pinnedCard.id) return state;
+  const card = await findCard(reader, pinnedCard.id);
+  if (!card || card.suspended || card.schedule.reps !== pinnedCard.schedule.reps) return state;
+  const { scheduler, calibration } = state.showing;
+  const outcomes = getOutcomes(card, { moment: reader.moment, scheduler, calibration });
+  return { ...state, showing: { ...state.showing, card, outcomes } };
+}
+
+export async function readStudyStep(
+  collection: Collection,
+  session: StudySession,
+  pinnedCard: Card | null,
+  checkVoice: VoiceCheck,
+): Promise<StudyStep> {
+  const { showing, remaining } = await collection.read((reader) =>
+    getPinnedStudyState(reader, session, pinnedCard),
+  );
+  return { session, remaining, prompt: showing && (await buildPrompt(collection, showing, checkVoice)) };
+}
+
+/** The prompt that follows the current one, or null if no other card is left. */
+export async function readUpcomingPrompt(
+  collection: Collection,
+  { session, prompt }: StudyStep,
+  checkVoice: VoiceCheck,
+): Promise<Prompt | null> {
+  if (!prompt) return null;
+  const { showing } = await previewWrite(collection, async (transaction) => {
+    // Easy removes a card from the queue whatever its state.
+    await gradeCard(transaction, prompt, { grade: EASY, mode: prompt.question.mode, elapsedMs: 0 });
+    return getStudyState(transaction, session);
+  });
+  return showing && buildPrompt(collection, showing, checkVoice);
 }

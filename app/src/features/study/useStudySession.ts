@@ -8,14 +8,14 @@ import {
 import { undoOperations } from '@flashcard/core/collection/undo';
 import type { Card } from '@flashcard/core/model/card';
 import type { Grade } from '@flashcard/core/model/schedule';
-import { useQuery } from '@tanstack/react-query';
+import { skipToken, useQuery, useQueryClient } from '@tanstack/react-query';
 import { useEffect, useId, useRef, useState } from 'react';
 import { hideSnackbar } from '../../ui/Snackbar';
 import { STUDY_TOPICS } from '../home/useHomeCounts';
 import { useCollection } from '../profile/profileContext';
 import { useWrite } from '../profile/useWrite';
 import { useSpeech } from '../speech/useSpeech';
-import { readStudyStep, type Prompt } from './readStudyStep';
+import { readStudyStep, readUpcomingPrompt, type Prompt, type StudyStep } from './readStudyStep';
 
 export interface GradedAnswer {
   card: Card;
@@ -25,41 +25,61 @@ export interface GradedAnswer {
 
 export function useStudySession(request: StudyRequest) {
   const collection = useCollection();
+  const queryClient = useQueryClient();
+  const stepKey = ['study', useId()];
   const runWrite = useWrite();
   const { hasVoice } = useSpeech();
   const [answers, setAnswers] = useState<GradedAnswer[]>([]);
   const sessionRef = useRef<StudySession>(null);
-  const shownCardRef = useRef<Card>(null);
+  const pinnedCardRef = useRef<Card>(null);
 
   // Beside "Undo last answer", an Undo left over from the previous screen would be pressed by mistake.
   useEffect(() => hideSnackbar(), []);
 
   const step = useQuery({
-    queryKey: ['study', useId()],
+    queryKey: stepKey,
     meta: { topics: STUDY_TOPICS },
     gcTime: 0,
     async queryFn({ signal }) {
       sessionRef.current ??= await collection.read((reader) => startStudySession(reader, request));
-      const nextStep = await readStudyStep(collection, sessionRef.current, shownCardRef.current, hasVoice);
-      if (!signal.aborted) shownCardRef.current = nextStep.prompt?.card ?? null;
+      const nextStep = await readStudyStep(collection, sessionRef.current, pinnedCardRef.current, hasVoice);
+      if (!signal.aborted) pinnedCardRef.current = nextStep.prompt?.card ?? null;
       return nextStep;
     },
   });
 
+  // Read while the learner thinks, so that the next card need not wait for the grade's commit.
+  const currentStep = step.data;
+  const upcomingKey = [...stepKey, 'upcoming', currentStep?.prompt?.key];
+  useQuery({
+    queryKey: upcomingKey,
+    queryFn: currentStep ? () => readUpcomingPrompt(collection, currentStep, hasVoice) : skipToken,
+    meta: { topics: STUDY_TOPICS },
+    gcTime: 0,
+    notifyOnChangeProps: [],
+  });
+
+  function showPrompt(prompt: Prompt) {
+    pinnedCardRef.current = prompt.card;
+    void queryClient.cancelQueries({ queryKey: stepKey, exact: true });
+    queryClient.setQueryData<StudyStep>(stepKey, (shownStep) => shownStep && { ...shownStep, prompt });
+  }
+
   async function submitGrade(prompt: Prompt, grade: Grade, elapsedMs: number) {
-    shownCardRef.current = null;
+    const upcomingPrompt = queryClient.getQueryData<Prompt | null>(upcomingKey);
+    if (upcomingPrompt) showPrompt(upcomingPrompt);
     const outcome = await runWrite((transaction) =>
       gradeCard(transaction, prompt, { grade, elapsedMs, mode: prompt.question.mode }),
     );
-    if (outcome.isSaved && outcome.result) {
+    if (!outcome.isSaved) showPrompt(prompt);
+    else if (outcome.result)
       setAnswers((earlier) => [...earlier, { card: prompt.card, grade, operations: outcome.operations }]);
-    }
   }
 
   async function undoLastGrade() {
     const lastAnswer = answers.at(-1);
     if (!lastAnswer) return;
-    shownCardRef.current = lastAnswer.card;
+    pinnedCardRef.current = lastAnswer.card;
     const { isSaved } = await runWrite((transaction) => undoOperations(transaction, lastAnswer.operations));
     if (isSaved) setAnswers((earlier) => earlier.filter((answer) => answer !== lastAnswer));
   }
