@@ -1,18 +1,23 @@
-import { mkdtempSync, rmSync } from 'node:fs';
+import { mkdtempSync, rmSync, statSync } from 'node:fs';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 import { expect, onTestFinished, test, vi } from 'vitest';
 import { openNodeDatabase } from '../../../dev/nodeSqlite';
+import { createTestClock } from '../../../test/support/clock';
 import { addTestCard, addTestWordbook, openTestCollection } from '../../../test/support/collection';
 import { findCard } from './cards';
 import { previewWrite } from './previewWrite';
 import { getSettings, updateSettings } from './settings';
 import { deleteWordbook, listWordbooks } from './wordbooks';
 
-test('keeps data after the database is reopened', async () => {
+function createDatabasePath() {
   const directory = mkdtempSync(join(tmpdir(), 'collection-'));
   onTestFinished(() => rmSync(directory, { recursive: true }));
-  const path = join(directory, 'cards.db');
+  return join(directory, 'cards.db');
+}
+
+test('keeps data after the database is reopened', async () => {
+  const path = createDatabasePath();
   const first = await openTestCollection({ database: openNodeDatabase(path) });
   await addTestWordbook(first, { name: 'GRE' });
   await first.close();
@@ -20,6 +25,20 @@ test('keeps data after the database is reopened', async () => {
   const second = await openTestCollection({ database: openNodeDatabase(path) });
 
   expect(await second.read(listWordbooks)).toMatchObject([{ name: 'GRE' }]);
+});
+
+test('empties the write-ahead log after a long write', async () => {
+  const path = createDatabasePath();
+  const clock = createTestClock();
+  const collection = await openTestCollection({ clock, database: openNodeDatabase(path) });
+
+  await collection.write(async (transaction) => {
+    await updateSettings(transaction, { newPerDay: 7 });
+    clock.time += 5000;
+  });
+
+  expect(await collection.read(getSettings)).toMatchObject({ newPerDay: 7 });
+  expect(statSync(`${path}-wal`).size).toBe(0);
 });
 
 test('rolls back a write that throws', async () => {

@@ -7,6 +7,8 @@ import { runInTransaction } from './storage/runInTransaction';
 import { Transaction, type Topic } from './storage/transaction';
 
 const CLOCK_OFFSET_KEY = 'clockOffsetMs';
+/** A write that takes longer, such as an import, can leave a write-ahead log of hundreds of megabytes. */
+const LONG_WRITE_MS = 500;
 
 export interface CollectionDependencies {
   database: SqlDatabase;
@@ -56,6 +58,12 @@ export async function openCollection({
     return result;
   }
 
+  /** An app is killed without closing its database, and the next launch has to read the whole log. */
+  function enqueueLogTruncation(): void {
+    // A failed checkpoint, as on a full disk, leaves the log valid.
+    enqueueTask(() => database.execute('PRAGMA wal_checkpoint(TRUNCATE)')).catch(() => undefined);
+  }
+
   async function commitWork<Result>(work: (transaction: Transaction) => Promise<Result>): Promise<Result> {
     const moment = getMoment();
     const transaction = new Transaction({
@@ -65,7 +73,9 @@ export async function openCollection({
       stampTime: moment.time + clockOffsetMs,
       stampSuffix: createId().slice(-STAMP_SUFFIX_LENGTH),
     });
-    const result = await runInTransaction(database, () => work(transaction));
+    const result = await runInTransaction(database, () => work(transaction)).finally(() => {
+      if (getMoment().time - moment.time > LONG_WRITE_MS) enqueueLogTruncation();
+    });
     if (transaction.changedTopics.size > 0) {
       const change = { topics: transaction.changedTopics };
       for (const listener of listeners) listener(change);
