@@ -12,8 +12,6 @@ export const IN_LIVE_WORDBOOK = 'wordbook_id IN (SELECT id FROM wordbooks WHERE 
 
 /** Above this, testing cards until a page is full is faster than collecting every card of the tag. */
 const MAX_COLLECTED_CARD_COUNT = 5000;
-/** A key this short can match most cards, and ranking them all takes longer than the scan. */
-const MAX_SHORT_KEY_LENGTH = 2;
 /** Longer than any searchable field, and within SQLite's limit of 50,000 bytes for a pattern. */
 const MAX_KEY_LENGTH = 10_000;
 const HIGHEST_CHARACTER = '\u{10ffff}';
@@ -85,6 +83,16 @@ function buildOrdering(searchKey: string): SqlFragment {
   return ['instr(search_text, ?), instr(search_text, char(10)), created_at DESC, position', searchKey];
 }
 
+/** Counts up to `limit` terms that start with `prefix`, in all wordbooks. */
+function countTermsWithPrefix(reader: Reader, prefix: string, limit: number): Promise<number> {
+  return queryCount(
+    reader,
+    `SELECT count(*) AS count
+     FROM (SELECT 1 FROM cards WHERE term_key BETWEEN ? AND ? AND deleted_at IS NULL LIMIT ?)`,
+    [prefix, prefix + HIGHEST_CHARACTER, limit],
+  );
+}
+
 /** The rowids of the filter's cards in list order. A negative `limit` selects them all. */
 async function findCardRowIds(
   reader: Reader,
@@ -92,25 +100,22 @@ async function findCardRowIds(
   { limit, offset } = { limit: -1, offset: 0 },
 ): Promise<number[]> {
   const searchKey = truncateText(toSearchKey(searchText), MAX_KEY_LENGTH);
-  const scope: SqlFragment[] = [
-    ['deleted_at IS NULL'],
-    wordbookId ? ['wordbook_id = ?', wordbookId] : [IN_LIVE_WORDBOOK],
-  ];
+  const scope: SqlFragment[] = [wordbookId ? ['wordbook_id = ?', wordbookId] : [IN_LIVE_WORDBOOK]];
   if (tagId) scope.push(await buildTagCondition(reader, tagId));
 
   function selectRowIds(conditions: SqlFragment[]): Promise<number[]> {
     const [ordering, ...orderingParameters] = buildOrdering(searchKey);
     return queryValues(
       reader,
-      `SELECT rowid AS value FROM cards WHERE ${conditions.map(([sql]) => sql).join(' AND ')}
+      `SELECT rowid AS value FROM cards WHERE deleted_at IS NULL AND ${conditions.map(([sql]) => sql).join(' AND ')}
        ORDER BY ${ordering} LIMIT ? OFFSET ?`,
       [...conditions.flatMap(([, ...parameters]) => parameters), ...orderingParameters, limit, offset],
     );
   }
 
   if (searchKey === '') return selectRowIds(scope);
-  if (searchKey.length <= MAX_SHORT_KEY_LENGTH) {
-    // Prefix matches rank first, so the other matches are not needed if these fill the page.
+  // A short key matches most cards. Prefix matches rank first, so if they fill the page the rest need no ranking.
+  if ((await countTermsWithPrefix(reader, searchKey, offset + limit)) === offset + limit) {
     const rowIds = await selectRowIds([
       ...scope,
       ['search_text BETWEEN ? AND ?', searchKey, searchKey + HIGHEST_CHARACTER],
