@@ -24,11 +24,16 @@ const tombstoneSchemas: Record<DeletableKind, z.ZodObject> = {
 };
 
 const partialSettingsSchema = settingsSchema.partial();
-const stampsSchema = z.record(z.string(), z.string().regex(STAMP_PATTERN));
 
 function assertStampsValid(stamps: unknown, allowedKeys: string[]): void {
-  if (!Object.keys(stampsSchema.parse(stamps)).every((key) => allowedKeys.includes(key))) {
+  if (typeof stamps !== 'object' || stamps === null || Array.isArray(stamps))
+    throw new Error('stamps is not an object');
+  if (!Object.keys(stamps).every((key) => allowedKeys.includes(key)))
     throw new Error('stamps names an unknown field');
+  // Most fields share one stamp.
+  for (const stamp of new Set<unknown>(Object.values(stamps))) {
+    if (typeof stamp !== 'string' || !STAMP_PATTERN.test(stamp))
+      throw new Error('stamps has a malformed stamp');
   }
 }
 

@@ -23,7 +23,9 @@ export function encodeStamps(kind: RowKind, stamps: Stamps): string {
   }
   const exceptions = fields.filter((field) => stamps[field] !== defaultStamp);
   if (exceptions.length === 0) return defaultStamp;
-  return JSON.stringify({ ...stamps, [DEFAULT_KEY]: defaultStamp }, [DEFAULT_KEY, ...exceptions]);
+  const encoded: Partial<Stamps> = { [DEFAULT_KEY]: defaultStamp };
+  for (const field of exceptions) encoded[field] = stamps[field];
+  return JSON.stringify(encoded);
 }
 
 export function decodeStamps(kind: RowKind, encoded: string): Stamps {

@@ -5,7 +5,7 @@ import { rowKinds, type RowKind } from '../../sync/row';
 import { tables } from '../../sync/tables';
 import { encodeWireRow, type WireRow } from '../../sync/wireRow';
 import { queryCount, type Reader } from '../storage/database';
-import { selectRows } from '../storage/rowStore';
+import { IN_JSON_ARRAY, selectRows } from '../storage/rowStore';
 import type { Transaction } from '../storage/transaction';
 import { clearRejections } from './rejectedRows';
 
@@ -72,12 +72,12 @@ export async function readPendingBatch(reader: Reader, rowLimit: number): Promis
 /** A row that was written again after `batch` was read stays pending. */
 export async function acknowledgeBatch(transaction: Transaction, batch: PendingRow[]): Promise<void> {
   for (const [kind, rows] of groupBy(batch, (row) => row.kind)) {
-    const table = tables[kind].name;
-    await transaction.query(
-      `UPDATE ${table} SET pending_writes = 0 FROM json_each(?)
-       WHERE ${table}.id = key AND pending_writes = value`,
-      [JSON.stringify(Object.fromEntries(rows.map((row) => [row.id, row.pendingWrites])))],
-    );
+    for (const [pendingWrites, group] of groupBy(rows, (row) => row.pendingWrites)) {
+      await transaction.query(
+        `UPDATE ${tables[kind].name} SET pending_writes = 0 WHERE id ${IN_JSON_ARRAY} AND pending_writes = ?`,
+        [JSON.stringify(group.map((row) => row.id)), pendingWrites],
+      );
+    }
     await clearRejections(transaction, kind, rows);
   }
 }
