@@ -3,7 +3,7 @@ import { MINUTE_MS } from '@flashcard/core/schedule/studyDay';
 import fastify, { type FastifyBaseLogger, type FastifyInstance } from 'fastify';
 import { registerAuthentication } from './accounts/authentication';
 import type { IdTokenVerifier } from './accounts/googleIdToken';
-import { accountRoutes } from './accounts/routes';
+import { registerAccountRoutes } from './accounts/routes';
 import { createSessionService } from './accounts/sessions';
 import type { Config } from './config';
 import { handleError, handleNotFound } from './http/errors';
@@ -12,14 +12,14 @@ import { allowEmptyJsonBody } from './http/jsonBody';
 import { registerSecurityHeaders } from './http/securityHeaders';
 import { registerWebApp } from './http/webApp';
 import type { Dictionaries } from './lookup/dictionaries/types';
-import { lookupRoutes } from './lookup/lookupRoutes';
+import { registerLookupRoutes } from './lookup/lookupRoutes';
 import { createLookupService } from './lookup/lookupService';
 import { createLanguageModel } from './lookup/model/languageModel';
 import type { ModelConfig } from './lookup/model/modelConfig';
 import { registerRateLimit } from './rateLimit/rateLimit';
 import type { Stores } from './stores';
 import { syncRoutes } from './sync/routes';
-import { wordlistRoutes } from './wordlists/wordlistRoutes';
+import { registerWordlistRoutes } from './wordlists/wordlistRoutes';
 
 /** A route that takes a larger body sets its own `bodyLimit`. */
 const DEFAULT_BODY_LIMIT_BYTES = 16 * 1024;
@@ -36,7 +36,7 @@ export interface ServerServices {
   logger?: FastifyBaseLogger;
 }
 
-async function apiRoutes(api: FastifyInstance, services: ServerServices) {
+async function registerApiRoutes(api: FastifyInstance, services: ServerServices) {
   const { config, stores, verifyIdToken, dictionaries, modelConfig, getTime } = services;
   const sessions = createSessionService(stores.accounts, getTime);
   const model = modelConfig && createLanguageModel({ config: modelConfig, quota: stores.quota, getTime });
@@ -49,10 +49,15 @@ async function apiRoutes(api: FastifyInstance, services: ServerServices) {
     reply.header('cache-control', 'no-store');
   });
 
-  await api.register(accountRoutes, { accounts: stores.accounts, sessions, verifyIdToken });
+  await api.register(registerAccountRoutes, { accounts: stores.accounts, sessions, verifyIdToken });
   await api.register(syncRoutes, { store: stores.sync, getTime });
-  await api.register(lookupRoutes, { lookups });
-  await api.register(wordlistRoutes, { directory: config.WORDLIST_DIR, dictionaries, lookups, model });
+  await api.register(registerLookupRoutes, { lookups });
+  await api.register(registerWordlistRoutes, {
+    directory: config.WORDLIST_DIR,
+    dictionaries,
+    lookups,
+    model,
+  });
 }
 
 export async function createServer(services: ServerServices) {
@@ -69,7 +74,7 @@ export async function createServer(services: ServerServices) {
   await server.register(compression, { encodings: ['br', 'gzip'], globalDecompression: false });
 
   registerHealthRoute(server, stores);
-  await server.register(apiRoutes, services);
+  await server.register(registerApiRoutes, services);
   if (config.WEB_APP_DIR) await registerWebApp(server, config.WEB_APP_DIR);
   else server.setNotFoundHandler(handleNotFound);
   return server;

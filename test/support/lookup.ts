@@ -12,7 +12,7 @@ import { createTestClock } from './clock';
 import { ephemeralEntry, startScriptedModel, type ModelHandler } from './scriptedModel';
 
 export const ephemeralRequest: LookupRequest = { query: 'ephemeral', sourceLang: 'en', targetLang: 'ja' };
-export const defaultOwner: QuotaOwner = { kind: 'user', id: 'first', address: '192.0.2.1' };
+const defaultOwner: QuotaOwner = { kind: 'user', id: 'first', address: '192.0.2.1' };
 export const otherOwner: QuotaOwner = { ...defaultOwner, id: 'second' };
 
 /** A valid reply that is suspended before `field` until `resume` is called. */

@@ -116,10 +116,10 @@ export async function startScriptedModel(selectReply: ModelHandler) {
 
   const url = `http://127.0.0.1:${(server.address() as AddressInfo).port}/v1`;
   const config: ModelConfig = { url, name: 'scripted', apiKey: null, concurrency: 2, timeoutMs: 15_000 };
-  async function close(): Promise<void> {
+  async function closeServer(): Promise<void> {
     if (!server.listening) return;
     server.close().closeAllConnections();
     await once(server, 'close');
   }
-  return { url, config, requests, close };
+  return { url, config, requests, close: closeServer };
 }

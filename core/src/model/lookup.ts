@@ -58,10 +58,10 @@ export type Entry = z.infer<typeof entrySchema>;
 export const creditSchema = z.object({ name: z.string(), license: z.string(), url: z.string() });
 export type Credit = z.infer<typeof creditSchema>;
 
-export const frequencyBands = ['veryCommon', 'common', 'lessCommon', 'rare'] as const;
+const frequencyBands = ['veryCommon', 'common', 'lessCommon', 'rare'] as const;
 
 /** The facts behind a dictionary's `nuance`, so that the app can word them in the interface language. */
-export const usageFactsSchema = z.object({
+const usageFactsSchema = z.object({
   frequency: z.enum(frequencyBands).nullable(),
   registers: wordArraySchema,
   subjects: wordArraySchema,
@@ -74,7 +74,7 @@ export const usageFactsSchema = z.object({
 });
 export type UsageFacts = z.infer<typeof usageFactsSchema>;
 
-export const modelStatusSchema = z.enum([
+const modelStatusSchema = z.enum([
   /** No model is configured. */
   'disabled',
   'streaming',

@@ -7,3 +7,10 @@ export function pickChangedValues<Values extends object>(initial: Values, curren
   );
   return Object.fromEntries(changed) as Partial<Values>;
 }
+
+export function pickValues<Values, Key extends keyof Values>(
+  values: Values,
+  keys: readonly Key[],
+): Pick<Values, Key> {
+  return Object.fromEntries(keys.map((key) => [key, values[key]])) as Pick<Values, Key>;
+}

@@ -21,7 +21,7 @@ export const languageTagSchema = z
   .string()
   .regex(/^(auto|[a-z]{2,3}(-[a-z0-9]{2,8}){0,3})$/i, 'Expected a BCP 47 language tag');
 
-export const exampleSchema = z.object({
+const exampleSchema = z.object({
   src: createTextSchema(limits.exampleLength),
   tgt: createTextSchema(limits.exampleLength),
 });

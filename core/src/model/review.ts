@@ -5,7 +5,7 @@ import { cardStateSchema, gradeSchema } from './schedule';
 export const questionModes = ['flashcard', 'reversed', 'typing', 'listening', 'cloze', 'choice'] as const;
 export type QuestionMode = (typeof questionModes)[number];
 
-export const reviewSchema = z.object({
+const reviewSchema = z.object({
   cardId: idSchema,
   grade: gradeSchema,
   reviewedAt: timestampSchema,

@@ -6,7 +6,7 @@ import { questionModes } from './review';
 export const practiceModes = [...questionModes, 'mixed'] as const;
 export type PracticeMode = (typeof practiceModes)[number];
 
-export const examPlanSchema = z.object({
+const examPlanSchema = z.object({
   /** Study days, as returned by `getStudyDay`. */
   startDay: z.int32(),
   examDay: z.int32(),

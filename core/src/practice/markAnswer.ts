@@ -57,8 +57,10 @@ function isTypo(typedKey: string, expectedKey: string): boolean {
 function createNearMiss(typedText: string, expectedText: string): NearMiss {
   // A combining mark stays with its letter, because it cannot be highlighted alone.
   const splitLetters = (text: string) => collapseWhitespace(text).match(/\P{M}\p{M}*/gu) ?? [];
-  const comparator = (a: string, b: string) => toAnswerKey(a) === toAnswerKey(b);
-  const changes = diffArrays(splitLetters(typedText), splitLetters(expectedText), { comparator });
+  const isSameLetter = (a: string, b: string) => toAnswerKey(a) === toAnswerKey(b);
+  const changes = diffArrays(splitLetters(typedText), splitLetters(expectedText), {
+    comparator: isSameLetter,
+  });
   const toPart = ({ value, added, removed }: (typeof changes)[number]) => ({
     text: value.join(''),
     isDifferent: added || removed,

@@ -14,7 +14,7 @@ interface AccountRouteOptions {
   verifyIdToken: IdTokenVerifier;
 }
 
-export async function accountRoutes(
+export async function registerAccountRoutes(
   server: FastifyInstance,
   { accounts, sessions, verifyIdToken }: AccountRouteOptions,
 ) {

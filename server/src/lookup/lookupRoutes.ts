@@ -30,7 +30,7 @@ function createEventStream(reply: FastifyReply) {
   };
 }
 
-export async function lookupRoutes(server: FastifyInstance, { lookups }: { lookups: LookupService }) {
+export async function registerLookupRoutes(server: FastifyInstance, { lookups }: { lookups: LookupService }) {
   server.get('/capabilities', async () => lookups.capabilities);
 
   server.post('/translate', { onRequest: server.requireCaller }, async (request, reply) => {

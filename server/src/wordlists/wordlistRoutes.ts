@@ -38,7 +38,7 @@ function getBodyLimit(textLength: number): number {
   return textLength * 6 + 8192;
 }
 
-export async function wordlistRoutes(
+export async function registerWordlistRoutes(
   server: FastifyInstance,
   { directory, dictionaries, lookups, model }: WordlistRouteOptions,
 ) {

@@ -5,7 +5,7 @@ import {
   type CardText,
   type Sources,
 } from '@flashcard/core/model/card';
-import { pickChangedValues } from '@flashcard/core/model/objects';
+import { pickChangedValues, pickValues } from '@flashcard/core/model/objects';
 import { wordArraySchema } from '@flashcard/core/model/primitives';
 import { z } from 'zod';
 
@@ -37,55 +37,22 @@ export const cardFormSchema = formTextSchema.extend({
 });
 export type CardFormValues = z.infer<typeof cardFormSchema>;
 
-export function toFormText({
-  term,
-  phonetic,
-  meaning,
-  notes,
-  nuance,
-  grammar,
-  examples,
-  pos,
-  synonyms,
-  antonyms,
-}: CardText): FormText {
+export function toFormText(text: CardText): FormText {
   return {
-    term,
-    phonetic,
-    meaning,
-    notes,
-    nuance,
-    grammar,
-    examples,
-    pos: pos.join(', '),
-    synonyms: synonyms.join(', '),
-    antonyms: antonyms.join(', '),
+    ...pickValues(text, cardTextFields),
+    pos: text.pos.join(', '),
+    synonyms: text.synonyms.join(', '),
+    antonyms: text.antonyms.join(', '),
   };
 }
 
-export function toCardText({
-  term,
-  phonetic,
-  meaning,
-  notes,
-  nuance,
-  grammar,
-  examples,
-  pos,
-  synonyms,
-  antonyms,
-}: FormText): CardText {
+export function toCardText(text: FormText): CardText {
   return {
-    term,
-    phonetic,
-    meaning,
-    notes,
-    nuance,
-    grammar,
-    examples: examples.filter(({ src, tgt }) => (src + tgt).trim() !== ''),
-    pos: splitWords(pos),
-    synonyms: splitWords(synonyms),
-    antonyms: splitWords(antonyms),
+    ...pickValues(text, cardTextFields),
+    examples: text.examples.filter(({ src, tgt }) => (src + tgt).trim() !== ''),
+    pos: splitWords(text.pos),
+    synonyms: splitWords(text.synonyms),
+    antonyms: splitWords(text.antonyms),
   };
 }
 
@@ -114,8 +81,9 @@ export function getCardChanges(
   );
   const sources = current.sources && { ...current.sources, origins: Object.fromEntries(origins) };
   return {
-    ...Object.fromEntries(
-      cardTextFields.filter((field) => field in changedValues).map((field) => [field, text[field]]),
+    ...pickValues(
+      text,
+      cardTextFields.filter((field) => field in changedValues),
     ),
     ...pickChangedValues({ sources: initial.sources }, { sources }),
   };

@@ -18,7 +18,7 @@ import { DateRow } from './DateRow';
 import { PlanForecast } from './PlanForecast';
 import { usePlanDraft } from './usePlanDraft';
 import { useToday } from './useToday';
-import { WordbookGate } from './WordbookGate';
+import { WordbookGate } from '../wordbook/WordbookGate';
 
 const MINUTE_OPTIONS = [5, 10, 15, 20, 30, 45, 60, 90, 120, 180, 240];
 

@@ -12,7 +12,7 @@ import { EmptyState, QueryFallback } from '../../ui/States';
 import { Text } from '../../ui/Text';
 import { sizes } from '../../ui/theme';
 import { useIsCompact } from '../../ui/useIsCompact';
-import { WordbookGate } from '../plan/WordbookGate';
+import { WordbookGate } from '../wordbook/WordbookGate';
 import { useDoubleTapGuard } from '../study/useDoubleTapGuard';
 import { useShortcuts } from '../study/useShortcuts';
 import { SortCard } from './SortCard';

@@ -17,7 +17,7 @@ import { CompletionNotice } from '../completion/CompletionNotice';
 import { useHomeCounts } from '../home/useHomeCounts';
 import { useWrite } from '../profile/useWrite';
 import { formatLanguagePair } from './formatLanguagePair';
-import { WordbookGate } from '../plan/WordbookGate';
+import { WordbookGate } from './WordbookGate';
 import { WordbookMenu } from './WordbookMenu';
 
 function DuplicateNameNotice({ sourceId, targetId }: { sourceId: string; targetId: string }) {

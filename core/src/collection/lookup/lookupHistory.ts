@@ -15,7 +15,7 @@ export interface StoredLookup {
 }
 
 /** Case is kept, because it can change the word: "Essen" and "essen". */
-export function toLookupKey({
+function toLookupKey({
   query,
   sourceLang,
   targetLang,

@@ -71,11 +71,11 @@ test('rows made as a guest after signing out join at the next sign-in', async ()
 
 test.each([1, 2, 3, 4])('a move interrupted after write %i can be repeated', async (writeLimit) => {
   let writeCount = 0;
-  async function write(work) {
+  async function writeUntilLimit(work) {
     await newDevice.write(work);
     if (++writeCount === writeLimit) throw new Error('interrupted');
   }
-  await expect(moveGuestRows(guest, { ...newDevice, write })).rejects.toThrow('interrupted');
+  await expect(moveGuestRows(guest, { ...newDevice, write: writeUntilLimit })).rejects.toThrow('interrupted');
   expect(await readTerms(guest)).toEqual(['zeal']);
   await moveGuestRows(guest, newDevice);
   await syncInOrder(newDevice, phone);

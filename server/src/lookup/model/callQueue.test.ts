@@ -10,13 +10,13 @@ function createFixture({ concurrency = 1, timeoutMs = 60_000 } = {}) {
   function enqueueCall(name, isBackground = false) {
     const controller = new AbortController();
     const call = { isBackground, signal: controller.signal };
-    const abort = () => controller.abort();
+    const abortCall = () => controller.abort();
     onTestFinished(abort);
     const runTask = () => {
       startedNames.push(name);
       return once(call.signal, 'abort');
     };
-    return { abort, outcome: queue.run(call, runTask).catch((error) => error) };
+    return { abort: abortCall, outcome: queue.run(call, runTask).catch((error) => error) };
   }
   return { startedNames, enqueueCall };
 }

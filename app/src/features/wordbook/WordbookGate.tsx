@@ -5,7 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { Screen } from '../../ui/Screen';
 import { QueryFallback } from '../../ui/States';
 import { NotFoundScreen } from '../shell/NotFoundScreen';
-import { useWordbooks } from '../wordbook/useWordbooks';
+import { useWordbooks } from './useWordbooks';
 
 /** Renders `content` once the wordbook named by the route's `id` has loaded. */
 export function WordbookGate({ content: Content }: { content: ComponentType<{ wordbook: ListedWordbook }> }) {
