@@ -3,6 +3,7 @@ import { configure } from '@testing-library/react-native';
 configure({ asyncUtilTimeout: 20_000 });
 
 jest.mock('react-native-worklets', () => jest.requireActual('react-native-worklets/lib/module/mock'));
+jest.mock('@react-native-community/datetimepicker', () => ({}));
 jest.mock('@sentry/react-native', () => ({}));
 jest.mock('burnt', () => ({ toast: jest.fn() }));
 // FlashList draws rows only after measuring them, and the test renderer has no layout.
