@@ -5,6 +5,7 @@ import {
   getText,
   lookUpWord,
   openApp,
+  openTab,
   saveWord,
   submitLookup,
 } from './support/actions';
@@ -20,6 +21,21 @@ test('a Chinese word shows tone-marked pinyin', async ({ page }) => {
   await lookUpWord(page, '銀行');
 
   await expect(getText(page, /^yín ?háng$/)).toBeVisible();
+});
+
+test('an English word is found when the last-used wordbook is German', async ({ page }) => {
+  await openTab(page, 'Home');
+  await clickButton(page, /^Empty wordbook/);
+  await getField(page, 'Name').fill('German');
+  await clickButton(page, /^Words in/);
+  await page.getByRole('radio', { name: /^Deutsch/ }).click();
+  await clickButton(page, 'Create wordbook');
+  await expect(getText(page, 'No cards yet')).toBeVisible();
+  await clickButton(page, 'Look up a word');
+
+  await submitLookup(page, 'kidney');
+
+  await expect(page.getByRole('heading', { name: 'kidney' })).toBeVisible();
 });
 
 test('a language without a voice is reported', async ({ page }) => {

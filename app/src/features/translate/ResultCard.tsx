@@ -2,6 +2,7 @@ import { toLookedUpCard } from '@flashcard/core/model/cardFromLookup';
 import type { LookupResult } from '@flashcard/core/model/lookup';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { Badge } from '../../ui/Badge';
 import { getLanguageName } from '../../ui/LanguagePicker';
 import { Column, Row } from '../../ui/Layout';
 import { Divider, Panel } from '../../ui/Panel';
@@ -49,6 +50,9 @@ export function ResultCard({ result, targetLang, senseList, onLookUp }: ResultCa
             )}
             <AiBadge entry={entry} field="phonetic" />
             <PartsOfSpeech parts={entry.pos} />
+            {entry.sourceLang !== null && (
+              <Badge tone="accent" label={getLanguageName(entry.sourceLang, t)} />
+            )}
           </Row>
         </Column>
         <SpeakButton text={entry.term} phonetic={entry.phonetic} lang={sourceLang} />

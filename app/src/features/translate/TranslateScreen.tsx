@@ -46,7 +46,7 @@ export function TranslateScreen() {
   async function lookUpText(query: string, sentence: string, { sourceLang, targetLang }: LanguagePair) {
     // Read here, because a link can start a lookup before the wordbook query has loaded.
     const [lastUsed] = await collection.read(listWordbooks);
-    await startLookup({
+    const request = {
       query,
       sourceLang: resolveSourceLanguage(query, sourceLang, [
         lastUsed?.sourceLang ?? defaultSourceLang,
@@ -55,7 +55,8 @@ export function TranslateScreen() {
       targetLang,
       subject: lastUsed?.subject.trim() || undefined,
       sentence: sentence.trim() || undefined,
-    });
+    };
+    await startLookup(request, { isSourceGuessed: request.sourceLang !== sourceLang });
   }
 
   function submitForm(languages = pair) {

@@ -1,4 +1,5 @@
 import { findStoredLookup, recordLookup } from '@flashcard/core/collection/lookup/lookupHistory';
+import { AUTO_LANGUAGE } from '@flashcard/core/model/languages';
 import type { LookupRequest, LookupResult } from '@flashcard/core/model/lookup';
 import { useEffect, useRef, useState } from 'react';
 import { useServices } from '../../services/appServices';
@@ -58,17 +59,27 @@ export function useLookup() {
     }
   }
 
-  async function startLookup(request: LookupRequest): Promise<void> {
-    controllerRef.current?.abort();
-    const { signal } = (controllerRef.current = new AbortController());
+  async function resolveLookup(request: LookupRequest, signal: AbortSignal): Promise<Lookup> {
     const stored = await collection.read((reader) => findStoredLookup(reader, request));
     const cached = stored?.result ?? null;
-    const needsRequest = network.isOnline && !(cached && isFinalResult(cached, hasModel));
-    const outcome: Lookup = needsRequest
-      ? await fetchLookup(request, cached, signal)
-      : { request, result: cached, isLoading: false, failure: cached ? null : 'offline' };
+    const knownRequest = stored?.request ?? request;
+    if (network.isOnline && !(cached && isFinalResult(cached, hasModel)))
+      return fetchLookup(knownRequest, cached, signal);
+    return { request: knownRequest, result: cached, isLoading: false, failure: cached ? null : 'offline' };
+  }
+
+  /** If a guessed source language has no such word, the server is asked to find the language instead. */
+  async function startLookup(request: LookupRequest, { isSourceGuessed = false } = {}): Promise<void> {
+    controllerRef.current?.abort();
+    const { signal } = (controllerRef.current = new AbortController());
+    let outcome = await resolveLookup(request, signal);
+    const isMiss = outcome.result?.meanings.length === 0 || outcome.failure === 'offline';
+    if (isMiss && isSourceGuessed) {
+      const secondOutcome = await resolveLookup({ ...request, sourceLang: AUTO_LANGUAGE }, signal);
+      if (secondOutcome.result?.meanings.length) outcome = secondOutcome;
+    }
     if (outcome.result || outcome.failure === 'offline') {
-      void runWrite((transaction) => recordLookup(transaction, stored?.request ?? request, outcome.result));
+      void runWrite((transaction) => recordLookup(transaction, outcome.request, outcome.result));
     }
     if (!signal.aborted) setLookup(outcome);
   }
