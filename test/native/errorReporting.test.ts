@@ -2,7 +2,12 @@ import * as Sentry from '@sentry/react-native';
 import { startErrorReporting } from '../../app/src/platform/errorReporting';
 import { takeNativeRequest } from './support/nativeFetch';
 
-jest.unmock('@sentry/react-native');
+// The SDK starts intervals, some at import, which would keep the test process alive.
+jest.mock('@sentry/react-native', () => {
+  jest.spyOn(globalThis, 'setInterval');
+  return jest.requireActual('@sentry/react-native');
+});
+afterAll(() => setInterval.mock.results.forEach(({ value: timer }) => clearInterval(timer)));
 
 // Replaces React Native's own handler, which ends the app after a fatal error.
 ErrorUtils.setGlobalHandler(jest.fn());
