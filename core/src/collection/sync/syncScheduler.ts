@@ -2,6 +2,7 @@ import { MINUTE_MS } from '../../schedule/studyDay';
 import { MAX_BATCH_ROWS, type SyncBackend } from '../../sync/protocol';
 import { rowKinds } from '../../sync/row';
 import type { Collection } from '../collection';
+import { createPrefetchingBackend } from './prefetchingBackend';
 import { runSync, type SyncProgress } from './runSync';
 
 /** Edits made within this time of the first one share a run. */
@@ -59,7 +60,7 @@ export function startSyncScheduler({ collection, backend, onStatus }: SchedulerO
     try {
       const onProgress = (progress: SyncProgress) => reportStatus({ state: 'syncing', progress });
       const rowLimit = failureCount === 0 ? MAX_BATCH_ROWS : RETRY_BATCH_ROWS;
-      await runSync({ collection, backend, rowLimit, signal, onProgress });
+      await runSync({ collection, backend: createPrefetchingBackend(backend), rowLimit, signal, onProgress });
       failureCount = 0;
       reportStatus({ state: 'idle' });
     } catch (error) {
