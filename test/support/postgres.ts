@@ -39,6 +39,14 @@ export async function runAdminQuery<Row>(query: RawBuilder<Row>) {
   }
 }
 
+/** Ends this role's connections to the database, and waits until they are gone. */
+export function terminateConnections(databaseName: string) {
+  return runAdminQuery(sql`
+    SELECT pg_terminate_backend(pid, 30000) FROM pg_stat_activity
+    WHERE datname = ${databaseName} AND usename = current_user
+  `);
+}
+
 /** Creates a throwaway database with no tables. */
 export async function createEmptyDatabase() {
   const name = `flashcard_test_${randomBytes(8).toString('hex')}`;
@@ -48,7 +56,9 @@ export async function createEmptyDatabase() {
     // The URL class refuses the socket form `postgres://user@/name?host=/path`, which pg accepts.
     url: getAdminUrl().replace(/^(\w+:\/\/[^/?]*)[^?]*/, `$1/${name}`),
     async drop() {
-      await runAdminQuery(sql`DROP DATABASE ${sql.id(name)} WITH (FORCE)`);
+      // WITH (FORCE) fails for an ordinary role whenever autovacuum is connected.
+      await terminateConnections(name);
+      await runAdminQuery(sql`DROP DATABASE ${sql.id(name)}`);
     },
   };
 }
