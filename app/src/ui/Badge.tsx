@@ -1,21 +1,31 @@
-import { StyleSheet } from 'react-native';
+import { mapValues } from '@flashcard/core/model/objects';
+import { View } from 'react-native';
 import { Icon, type IconComponent } from './Icon';
-import { Row } from './Layout';
 import { Text } from './Text';
-import { spacing, useTheme, type Tone } from './theme';
+import { spacing, type Tone } from './theme';
+import { createThemedStyles } from './themedStyles';
 
 export function Badge({ label, tone = 'muted', icon }: { label: string; tone?: Tone; icon?: IconComponent }) {
-  const { tints } = useTheme();
+  const styles = useStyles();
   return (
-    <Row gap="xs" style={[styles.badge, { backgroundColor: tints[tone] }]}>
+    <View style={[styles.badge, styles[tone]]}>
       {icon && <Icon icon={icon} color={tone} size={14} />}
       <Text variant="caption" color={tone} isBold>
         {label}
       </Text>
-    </Row>
+    </View>
   );
 }
 
-const styles = StyleSheet.create({
-  badge: { borderRadius: spacing.sm, paddingHorizontal: spacing.sm, paddingVertical: 2, maxWidth: '100%' },
-});
+const useStyles = createThemedStyles(({ tints }) => ({
+  ...mapValues(tints, (backgroundColor) => ({ backgroundColor })),
+  badge: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.xs,
+    borderRadius: spacing.sm,
+    paddingHorizontal: spacing.sm,
+    paddingVertical: 2,
+    maxWidth: '100%',
+  },
+}));

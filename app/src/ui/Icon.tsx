@@ -1,4 +1,5 @@
 import type { LucideIcon } from 'lucide-react-native';
+import { memo } from 'react';
 import { useWindowDimensions, View } from 'react-native';
 import { useTheme, type ColorName } from './theme';
 
@@ -15,7 +16,7 @@ interface IconProps {
 }
 
 /** Decorative: the control around it carries the label. Grows with the text size. */
-export function Icon({ icon: Glyph, color = 'text', size = 22, isDirectional }: IconProps) {
+export const Icon = memo(function Icon({ icon: Glyph, color = 'text', size = 22, isDirectional }: IconProps) {
   const { colors, textScale, isRightToLeft } = useTheme();
   const { fontScale } = useWindowDimensions();
   return (
@@ -23,4 +24,4 @@ export function Icon({ icon: Glyph, color = 'text', size = 22, isDirectional }: 
       <Glyph color={colors[color]} size={size * Math.min(textScale * fontScale, MAX_ICON_SCALE)} />
     </View>
   );
-}
+});

@@ -1,3 +1,4 @@
+import { mapValues } from '@flashcard/core/model/objects';
 import { Platform, StyleSheet, View, type ViewProps } from 'react-native';
 import { sizes, spacing, useTheme, type Spacing } from './theme';
 
@@ -8,9 +9,7 @@ interface ColumnProps extends ViewProps {
 }
 
 export function Column({ gap, isFlexible, style, ...props }: ColumnProps) {
-  return (
-    <View {...props} style={[gap && { gap: spacing[gap] }, isFlexible && layoutStyles.flexible, style]} />
-  );
+  return <View {...props} style={[gap && gapStyles[gap], isFlexible && layoutStyles.flexible, style]} />;
 }
 
 export function Row({ wraps, style, ...props }: ColumnProps & { wraps?: boolean }) {
@@ -24,6 +23,8 @@ export function DirectionalRoot({ style, ...props }: ViewProps) {
     return <View {...props} {...{ dir: direction }} style={[layoutStyles.flexible, style]} />;
   return <View {...props} style={[layoutStyles.flexible, { direction }, style]} />;
 }
+
+const gapStyles = StyleSheet.create(mapValues(spacing, (gap) => ({ gap })));
 
 export const layoutStyles = StyleSheet.create({
   flexible: { flex: 1 },

@@ -1,4 +1,5 @@
 import X from 'lucide-react-native/icons/x';
+import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { proxy, useSnapshot } from 'valtio';
@@ -32,7 +33,7 @@ export function showSnackbar(content: SnackbarContent): void {
   hideTimer = setTimeout(hideSnackbar, VISIBLE_MS);
 }
 
-export function Snackbar() {
+export const Snackbar = memo(function Snackbar() {
   const { t } = useTranslation();
   const { content } = useSnapshot(snackbarStore);
   const theme = useTheme();
@@ -59,7 +60,7 @@ export function Snackbar() {
       )}
     </View>
   );
-}
+});
 
 const styles = StyleSheet.create({
   bar: {

@@ -1,11 +1,8 @@
 import { isRightToLeftText } from '@flashcard/core/model/languages';
-import {
-  Platform,
-  Text as NativeText,
-  type TextProps as NativeTextProps,
-  type TextStyle,
-} from 'react-native';
+import { mapValues } from '@flashcard/core/model/objects';
+import { Platform, Text as NativeText, type TextProps as NativeTextProps } from 'react-native';
 import { typography, useTheme, type ColorName, type TextVariant } from './theme';
+import { createThemedStyles } from './themedStyles';
 
 type Alignment = 'start' | 'center' | 'end';
 
@@ -27,30 +24,47 @@ const IOS_FONTS: Record<string, string> = {
   yue: 'PingFang HK',
 };
 
-function getTextAlign(align: Alignment, isRightToLeftLayout: boolean): TextStyle['textAlign'] {
-  if (align === 'center') return 'center';
-  // Phones swap left and right in a right-to-left layout; browsers do not.
-  const startsOnLeft = Platform.OS !== 'web' || !isRightToLeftLayout;
-  return (align === 'start') === startsOnLeft ? 'left' : 'right';
+function scaleFont({ fontSize, lineHeight }: { fontSize: number; lineHeight: number }, scale: number) {
+  return { fontSize: fontSize * scale, lineHeight: lineHeight * scale };
 }
+
+const useStyles = createThemedStyles(({ colors, textScale, isRightToLeft }) => {
+  // Phones swap left and right in a right-to-left layout; browsers do not.
+  const startsOnLeft = Platform.OS !== 'web' || !isRightToLeft;
+  return {
+    ...mapValues(typography, (font) => ({ ...scaleFont(font, textScale), flexShrink: 1, minWidth: 0 })),
+    ...mapValues(colors, (color) => ({ color })),
+    bold: { fontWeight: '600' },
+    start: { textAlign: startsOnLeft ? 'left' : 'right' },
+    end: { textAlign: startsOnLeft ? 'right' : 'left' },
+    center: { textAlign: 'center' },
+    leftToRight: { writingDirection: 'ltr' },
+    rightToLeft: { writingDirection: 'rtl' },
+  };
+});
 
 export function Text({ variant = 'body', color = 'text', isBold, align, lang, style, ...props }: TextProps) {
   const theme = useTheme();
-  const scale = Math.min(theme.textScale, props.maxFontSizeMultiplier ?? Infinity);
+  const styles = useStyles();
+  const maxScale = props.maxFontSizeMultiplier ?? Infinity;
   const isRightToLeft =
     lang && typeof props.children === 'string' ? isRightToLeftText(props.children) : theme.isRightToLeft;
   const naturalAlign = isRightToLeft === theme.isRightToLeft ? 'start' : 'end';
   const languageProps = lang && lang !== 'auto' ? { lang, accessibilityLanguage: lang } : null;
-  const textStyle: TextStyle = {
-    color: theme.colors[color],
-    fontSize: typography[variant].fontSize * scale,
-    lineHeight: typography[variant].lineHeight * scale,
-    fontWeight: isBold ? '600' : '400',
-    fontFamily: Platform.OS === 'ios' && lang ? IOS_FONTS[lang] : undefined,
-    textAlign: getTextAlign(align ?? naturalAlign, theme.isRightToLeft),
-    writingDirection: isRightToLeft ? 'rtl' : 'ltr',
-    flexShrink: 1,
-    minWidth: 0,
-  };
-  return <NativeText {...languageProps} {...props} style={[textStyle, style]} />;
+  return (
+    <NativeText
+      {...languageProps}
+      {...props}
+      style={[
+        styles[variant],
+        styles[color],
+        styles[align ?? naturalAlign],
+        isRightToLeft ? styles.rightToLeft : styles.leftToRight,
+        isBold && styles.bold,
+        theme.textScale > maxScale && scaleFont(typography[variant], maxScale),
+        Platform.OS === 'ios' && !!lang && { fontFamily: IOS_FONTS[lang] },
+        style,
+      ]}
+    />
+  );
 }

@@ -14,3 +14,12 @@ export function pickValues<Values, Key extends keyof Values>(
 ): Pick<Values, Key> {
   return Object.fromEntries(keys.map((key) => [key, values[key]])) as Pick<Values, Key>;
 }
+
+export function mapValues<Key extends string, Value, Result>(
+  values: Record<Key, Value>,
+  transform: (value: Value) => Result,
+): Record<Key, Result> {
+  return Object.fromEntries(
+    Object.entries<Value>(values).map(([key, value]) => [key, transform(value)]),
+  ) as Record<Key, Result>;
+}

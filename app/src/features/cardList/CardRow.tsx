@@ -5,13 +5,14 @@ import { DAY_MS } from '@flashcard/core/schedule/studyDay';
 import { router } from 'expo-router';
 import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Pressable, StyleSheet, type PressableStateCallbackType } from 'react-native';
+import { Pressable, type PressableStateCallbackType } from 'react-native';
 import { useFormatters } from '../../i18n/useFormatters';
 import { Badge } from '../../ui/Badge';
 import { CheckMark } from '../../ui/CheckMark';
 import { Column, Row } from '../../ui/Layout';
 import { Text } from '../../ui/Text';
-import { spacing, useTheme, type Tone } from '../../ui/theme';
+import { spacing, type Tone } from '../../ui/theme';
+import { createThemedStyles } from '../../ui/themedStyles';
 import { Toggle } from '../../ui/Toggle';
 import { TagBadge } from '../tags/TagBadge';
 
@@ -42,12 +43,9 @@ export const CardRow = memo(function CardRow({
 }: CardRowProps) {
   const { t } = useTranslation();
   const { formatInterval } = useFormatters();
-  const { colors } = useTheme();
+  const styles = useStyles();
   const cardTags = tags.filter((tag) => card.tagIds.includes(tag.id));
-  const getStyle = ({ pressed }: PressableStateCallbackType) => [
-    styles.row,
-    { borderColor: colors.border, backgroundColor: pressed ? colors.pressed : colors.panel },
-  ];
+  const getStyle = ({ pressed }: PressableStateCallbackType) => [styles.row, pressed && styles.pressed];
 
   const content = (
     <Column isFlexible gap="xs">
@@ -115,8 +113,10 @@ export const CardRow = memo(function CardRow({
   );
 });
 
-const styles = StyleSheet.create({
+const useStyles = createThemedStyles(({ colors }) => ({
   row: {
+    borderColor: colors.border,
+    backgroundColor: colors.panel,
     flexDirection: 'row',
     alignItems: 'center',
     gap: spacing.md,
@@ -125,5 +125,6 @@ const styles = StyleSheet.create({
     borderTopWidth: 1,
     outlineOffset: -2,
   },
+  pressed: { backgroundColor: colors.pressed },
   term: { flexGrow: 1 },
-});
+}));

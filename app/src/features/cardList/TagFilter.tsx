@@ -1,16 +1,14 @@
+import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { FlatList } from 'react-native';
+import { useSnapshot } from 'valtio';
 import { Chip } from '../../ui/Chip';
 import { spacing } from '../../ui/theme';
 import { useTagsWithCounts } from '../tags/useTags';
+import type { CardBrowserState } from './useCardBrowser';
 
-interface TagFilterProps {
-  wordbookId: string | null;
-  tagId: string | null;
-  onChange: (tagId: string | null) => void;
-}
-
-export function TagFilter({ wordbookId, tagId, onChange }: TagFilterProps) {
+export const TagFilter = memo(function TagFilter({ browser }: { browser: CardBrowserState }) {
+  const { wordbookId, tagId } = useSnapshot(browser.filter);
   const { t } = useTranslation();
   const tags = useTagsWithCounts(wordbookId).data?.filter((tag) => tag.cardCount > 0) ?? [];
   if (tags.length === 0 && tagId === null) return null;
@@ -30,9 +28,9 @@ export function TagFilter({ wordbookId, tagId, onChange }: TagFilterProps) {
           type="radio"
           label={item.displayName}
           isSelected={item.id === tagId}
-          onPress={() => onChange(item.id)}
+          onPress={() => browser.updateFilter({ tagId: item.id })}
         />
       )}
     />
   );
-}
+});

@@ -8,6 +8,7 @@ import {
   type QueryKey,
 } from '@tanstack/react-query';
 import { useIsFocused } from 'expo-router';
+import { useCallback } from 'react';
 import { useCollection } from './profileContext';
 
 /**
@@ -55,5 +56,6 @@ export function usePagedCollectionQuery<Item>(
     meta: { topics },
     subscribed: useIsFocused(),
   });
-  return { data, isError, refetch, loadNextPage: () => void fetchNextPage({ cancelRefetch: false }) };
+  const loadNextPage = useCallback(() => void fetchNextPage({ cancelRefetch: false }), [fetchNextPage]);
+  return { data, isError, refetch, loadNextPage };
 }
