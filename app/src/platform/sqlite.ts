@@ -1,9 +1,19 @@
 import type { SqlDatabase, SqlValue } from '@flashcard/core/collection/storage/database';
 import type { SQLiteDatabase, SQLiteStatement } from 'expo-sqlite';
 
+const MAX_CACHED_STATEMENTS = 64;
+
 export function toSqlDatabase(database: SQLiteDatabase): SqlDatabase {
-  // Values are always bound, so the set of SQL texts is small. Closing the database finalizes them.
+  // Least recently used first. Closing the database finalizes the rest.
   const statements = new Map<string, SQLiteStatement>();
+
+  async function evictOldestStatement(): Promise<void> {
+    const [oldest] = statements;
+    if (!oldest) return;
+    const [sql, statement] = oldest;
+    statements.delete(sql);
+    await statement.finalizeAsync();
+  }
 
   async function runQuery<Result>(sql: string, parameters: SqlValue[] = []): Promise<Result[]> {
     const statement = statements.get(sql) ?? (await database.prepareAsync(sql));
@@ -11,6 +21,7 @@ export function toSqlDatabase(database: SQLiteDatabase): SqlDatabase {
     statements.delete(sql);
     const rows = await (await statement.executeAsync<Result>(parameters)).getAllAsync();
     statements.set(sql, statement);
+    if (statements.size > MAX_CACHED_STATEMENTS) await evictOldestStatement();
     return rows;
   }
 
