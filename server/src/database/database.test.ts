@@ -1,6 +1,11 @@
 import { sql } from 'kysely';
 import { afterAll, expect, onTestFinished, test } from 'vitest';
-import { createEmptyDatabase, createTestDatabase, runAdminQuery } from '../../../test/support/postgres';
+import {
+  createEmptyDatabase,
+  createTestDatabase,
+  runAdminQuery,
+  terminateConnections,
+} from '../../../test/support/postgres';
 import { createTestServer, signInUser } from '../../../test/support/server';
 import { createPostgresStores, openPostgresStores } from '../stores';
 
@@ -10,16 +15,10 @@ afterAll(drop);
 
 const getHealthStatus = async () => (await server.inject('/health')).statusCode;
 
-function terminateConnections() {
-  return runAdminQuery(sql`
-    SELECT pg_terminate_backend(pid, 30000) FROM pg_stat_activity WHERE datname = ${name} AND usename = current_user
-  `);
-}
-
 /** Drops and refuses connections while `task` runs, as a restarting PostgreSQL does. */
 async function runDuringOutage(task) {
   await runAdminQuery(sql`ALTER DATABASE ${sql.id(name)} ALLOW_CONNECTIONS false`);
-  await terminateConnections();
+  await terminateConnections(name);
   const result = await task();
   await runAdminQuery(sql`ALTER DATABASE ${sql.id(name)} ALLOW_CONNECTIONS true`);
   return result;
@@ -48,7 +47,7 @@ test('an outage is not reported as a refused token', async () => {
 
 test('the pool replaces a connection that drops in a transaction', async () => {
   const result = database.transaction().execute(async (transaction) => {
-    await terminateConnections();
+    await terminateConnections(name);
     await sql`SELECT 1`.execute(transaction);
   });
   await expect(result).rejects.toThrow();
