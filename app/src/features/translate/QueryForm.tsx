@@ -17,11 +17,13 @@ export const queryFormSchema = lookupRequestSchema.pick({ query: true, sentence:
 
 interface QueryFormProps {
   control: Control<z.infer<typeof queryFormSchema>>;
+  /** Clear stays available while a lookup is shown, because it leads back to the recent list. */
+  hasLookup: boolean;
   onSubmit: () => void;
   onClear: () => void;
 }
 
-export function QueryForm({ control, onSubmit, onClear }: QueryFormProps) {
+export function QueryForm({ control, hasLookup, onSubmit, onClear }: QueryFormProps) {
   const { t } = useTranslation();
   const { colors } = useTheme();
   const query = useWatch({ control, name: 'query' });
@@ -47,7 +49,7 @@ export function QueryForm({ control, onSubmit, onClear }: QueryFormProps) {
         onSubmitEditing={() => onSubmit()}
         trailing={
           <>
-            {query !== '' && (
+            {(query !== '' || hasLookup) && (
               <IconButton icon={X} color="muted" label={t('common.clear')} onPress={clearForm} />
             )}
             <IconButton

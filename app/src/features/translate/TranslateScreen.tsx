@@ -108,7 +108,7 @@ export function TranslateScreen() {
       }
     >
       <LanguageBar pair={pair} onChange={changeLanguages} />
-      <QueryForm control={control} onSubmit={submitForm} onClear={clearForm} />
+      <QueryForm control={control} hasLookup={lookup !== null} onSubmit={submitForm} onClear={clearForm} />
       {!lookup && !isOnline && (
         <Notice
           tone="warning"
