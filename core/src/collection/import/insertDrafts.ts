@@ -23,20 +23,9 @@ function createIdSequence(createId: () => string): () => string {
 }
 
 /**
- * Records no operation, which would hold every id. `undoImport` finds the reviews by card, and the links
- * of a deleted card have no effect.
+ * Inserts one card per draft, with its tag links and reviews. Returns the number of reviews. Only the cards
+ * are recorded for undo: `undoImport` finds the reviews by card, and a deleted card's links have no effect.
  */
-async function insertChildRows<Kind extends 'cardTag' | 'reviewLog'>(
-  transaction: Transaction,
-  kind: Kind,
-  rows: NewRow<Kind>[],
-): Promise<void> {
-  const operationCount = transaction.operations.length;
-  await transaction.insert(kind, rows);
-  transaction.operations.length = operationCount;
-}
-
-/** Inserts one card per draft, with its tag links and reviews. Returns the number of reviews. */
 export async function insertDrafts(
   transaction: Transaction,
   wordbookId: string,
@@ -71,10 +60,10 @@ export async function insertDrafts(
       logs.push({ id: createLogId(), fields: { review: toImportedReview(review, id), undone: false } });
     }
     reviewCount += reviews.length;
-    if (logs.length >= REVIEWS_PER_BATCH) await insertChildRows(transaction, 'reviewLog', logs.splice(0));
+    if (logs.length >= REVIEWS_PER_BATCH) await transaction.insertWithoutUndo('reviewLog', logs.splice(0));
   }
   await transaction.insert('card', cards);
-  await insertChildRows(transaction, 'cardTag', links);
-  await insertChildRows(transaction, 'reviewLog', logs);
+  await transaction.insertWithoutUndo('cardTag', links);
+  await transaction.insertWithoutUndo('reviewLog', logs);
   return reviewCount;
 }

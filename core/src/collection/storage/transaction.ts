@@ -68,6 +68,12 @@ export class Transaction implements Reader {
   }
 
   async insert<Kind extends RowKind>(kind: Kind, newRows: NewRow<Kind>[]): Promise<void> {
+    await this.insertWithoutUndo(kind, newRows);
+    if (newRows.length > 0) this.recordOperation({ type: 'insert', kind, ids: newRows.map((row) => row.id) });
+  }
+
+  /** For bulk inserts whose ids would take too much memory as an operation. */
+  async insertWithoutUndo<Kind extends RowKind>(kind: Kind, newRows: NewRow<Kind>[]): Promise<void> {
     if (newRows.length === 0) return;
     const stamps = createUniformStamps(kind, this.createStampAfter());
     const rows = newRows.map(({ id, fields }) => ({
@@ -79,7 +85,7 @@ export class Transaction implements Reader {
       pendingWrites: 1,
     }));
     await insertRows(this, kind, rows);
-    this.recordOperation({ type: 'insert', kind, ids: rows.map((row) => row.id) });
+    this.markChanged(kind);
   }
 
   /** Stamps only the fields whose value changes. Ids that match no row are ignored. */
