@@ -11,7 +11,7 @@ function createFixture({ concurrency = 1, timeoutMs = 60_000 } = {}) {
     const controller = new AbortController();
     const call = { isBackground, signal: controller.signal };
     const abortCall = () => controller.abort();
-    onTestFinished(abort);
+    onTestFinished(abortCall);
     const runTask = () => {
       startedNames.push(name);
       return once(call.signal, 'abort');
