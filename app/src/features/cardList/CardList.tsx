@@ -10,6 +10,9 @@ import { CardRow } from './CardRow';
 import { TagFilter } from './TagFilter';
 import type { CardBrowserState } from './useCardBrowser';
 
+/** Every keystroke redraws all rendered rows, so fewer are kept ready off screen during a search. */
+const SEARCH_DRAW_DISTANCE = 100;
+
 interface CardListProps {
   ref: Ref<FlashListRef<CardListItem>>;
   browser: CardBrowserState;
@@ -47,6 +50,7 @@ export const CardList = memo(function CardList({
       ref={ref}
       data={cards}
       onEndReached={onEndReached}
+      drawDistance={filter.searchText === '' ? undefined : SEARCH_DRAW_DISTANCE}
       onEndReachedThreshold={3}
       keyboardShouldPersistTaps="handled"
       maintainVisibleContentPosition={{ disabled: true }}
