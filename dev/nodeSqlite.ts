@@ -3,7 +3,7 @@ import { DatabaseSync } from '@photostructure/sqlite';
 import { openCollection, type Collection } from '@flashcard/core/collection/collection';
 import type { SqlDatabase, SqlValue } from '@flashcard/core/collection/storage/database';
 import { createIdSource } from '@flashcard/core/collection/storage/idSource';
-import { systemTimeZone } from '@flashcard/core/schedule/studyDay';
+import { getSystemMoment } from '@flashcard/core/schedule/studyDay';
 
 /** Native SQLite in Node, standing in for expo-sqlite in tests, benchmarks and developer commands. */
 export function openNodeDatabase(path = ':memory:'): SqlDatabase {
@@ -28,7 +28,7 @@ export function openNodeDatabase(path = ':memory:'): SqlDatabase {
 export function openNodeCollection(path?: string): Promise<Collection> {
   return openCollection({
     database: openNodeDatabase(path),
-    getMoment: () => ({ time: Date.now(), zone: systemTimeZone }),
+    getMoment: getSystemMoment,
     createId: createIdSource(randomFillSync),
   });
 }

@@ -10,6 +10,10 @@ export function throwIfAborted(signal: AbortSignal | undefined): void {
   if (signal?.aborted) throw new AbortError('The operation was aborted through its signal');
 }
 
+export function yieldToEventLoop(): Promise<void> {
+  return new Promise((resolve) => setTimeout(resolve, 0));
+}
+
 /**
  * Long work on the interface thread awaits the returned function often. It yields to the event loop
  * once per `SLICE_MS`, and rejects if `signal` has been aborted.
@@ -18,7 +22,7 @@ export function createTimeSlicer(signal?: AbortSignal): () => Promise<void> {
   let sliceStart = performance.now();
   return async () => {
     if (performance.now() - sliceStart >= SLICE_MS) {
-      await new Promise((resolve) => setTimeout(resolve, 0));
+      await yieldToEventLoop();
       sliceStart = performance.now();
     }
     throwIfAborted(signal);

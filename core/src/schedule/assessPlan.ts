@@ -1,4 +1,5 @@
 import { limits } from '../model/limits';
+import { yieldToEventLoop } from '../model/timeSlices';
 import type { ExamPlan } from '../model/wordbook';
 import type { DailyShare } from './dailyShare';
 import { forecastPlan, type Forecast, type ForecastInputs } from './forecast';
@@ -38,7 +39,7 @@ type Forecaster = (changes: Partial<ExamPlan>) => Promise<Forecast>;
 /** Forecasts each variant of `plan` in its own task, so that a search does not block the interface. */
 function createForecaster(inputs: ForecastInputs, plan: ExamPlan): Forecaster {
   return async (changes) => {
-    await new Promise((resolve) => setTimeout(resolve, 0));
+    await yieldToEventLoop();
     return forecastPlan(inputs, { ...plan, ...changes });
   };
 }

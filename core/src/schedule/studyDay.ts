@@ -17,9 +17,17 @@ export const systemTimeZone: TimeZone = {
   getOffsetMs: (time) => -new Date(time).getTimezoneOffset() * MINUTE_MS,
 };
 
+export function getSystemMoment(): Moment {
+  return { time: Date.now(), zone: systemTimeZone };
+}
+
 /** The local date as days since 1970-01-01, for a day that starts at 04:00. */
 export function getStudyDay({ time, zone }: Moment): number {
   return Math.floor((time + zone.getOffsetMs(time) - ROLLOVER_MS) / DAY_MS);
+}
+
+export function getToday(): number {
+  return getStudyDay(getSystemMoment());
 }
 
 export function getStudyDayStart(day: number, zone: TimeZone): number {

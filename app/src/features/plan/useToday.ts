@@ -1,9 +1,5 @@
-import { getStudyDay, systemTimeZone } from '@flashcard/core/schedule/studyDay';
+import { getToday } from '@flashcard/core/schedule/studyDay';
 import { useQuery } from '@tanstack/react-query';
-
-function getToday(): number {
-  return getStudyDay({ time: Date.now(), zone: systemTimeZone });
-}
 
 /** The current study day. Like every query with `meta`, it is refreshed at the day rollover. */
 export function useToday(): number {

@@ -3,7 +3,7 @@ import { getSettings } from '@flashcard/core/collection/settings';
 import type { Topic } from '@flashcard/core/collection/storage/transaction';
 import type { Session } from '@flashcard/core/model/account';
 import type { Settings } from '@flashcard/core/model/settings';
-import { systemTimeZone } from '@flashcard/core/schedule/studyDay';
+import { getSystemMoment } from '@flashcard/core/schedule/studyDay';
 import { QueryClient } from '@tanstack/react-query';
 import { proxy } from 'valtio';
 import type { AppServices } from '../../services/appServices';
@@ -37,7 +37,7 @@ export async function openSessionCollection(
     return await openCollection({
       database,
       createId,
-      getMoment: () => ({ time: Date.now(), zone: systemTimeZone }),
+      getMoment: getSystemMoment,
     });
   } catch (error) {
     await database.close();

@@ -2,17 +2,13 @@ import type { Collection } from '@flashcard/core/collection/collection';
 import { refreshCalibration } from '@flashcard/core/collection/study/storedCalibration';
 import { purgeEarlierVersions } from '@flashcard/core/collection/sync/earlierVersions';
 import { purgeTrash } from '@flashcard/core/collection/trash';
-import { getStudyDay, systemTimeZone } from '@flashcard/core/schedule/studyDay';
+import { getToday } from '@flashcard/core/schedule/studyDay';
 import { useEffect } from 'react';
 import { AppState } from 'react-native';
 import { usePreferences, useServices } from '../../services/appServices';
 import { useProfile, useSettings } from '../profile/profileContext';
 
 const DAY_CHECK_INTERVAL_MS = 10_000;
-
-function getToday(): number {
-  return getStudyDay({ time: Date.now(), zone: systemTimeZone });
-}
 
 async function runDailyMaintenance(collection: Collection): Promise<void> {
   await collection.write(async (transaction) => {

@@ -1,5 +1,5 @@
 import { groupBy, splitIntoChunks } from '../../model/arrays';
-import type { Card, CardFields } from '../../model/card';
+import { getCardLanguages, type Card, type CardFields } from '../../model/card';
 import type { Review } from '../../model/review';
 import type { Wordbook } from '../../model/wordbook';
 import { getHighestStamp, getStampTime } from '../../sync/stamp';
@@ -46,8 +46,7 @@ export async function forEachCardBatch(
       return {
         ...fields,
         id: row.id,
-        sourceLang: fields.sourceLang ?? wordbook.sourceLang,
-        targetLang: fields.targetLang ?? wordbook.targetLang,
+        ...getCardLanguages(fields, wordbook),
         tags: ownLinks.flatMap(({ tagId, linked }) => (linked ? (tagNames.get(tagId) ?? []) : [])),
         updatedAt: Math.max(
           ...[getHighestStamp(row), ...ownLinks.map((link) => link.stamp)].map(getStampTime),

@@ -1,4 +1,4 @@
-import { throwIfAborted } from '../../model/timeSlices';
+import { throwIfAborted, yieldToEventLoop } from '../../model/timeSlices';
 import { getStudyDay, MINUTE_MS, type TimeZone } from '../../schedule/studyDay';
 import type { Collection } from '../collection';
 import { addCardAnswers, type Activity } from './activity';
@@ -56,7 +56,7 @@ export async function getProgress(
     }
     missedCards = mergeMissedCards(missedCards, cards);
     afterId = endId;
-    await new Promise((resolve) => setTimeout(resolve, 0));
+    await yieldToEventLoop();
     throwIfAborted(signal);
   }
 
